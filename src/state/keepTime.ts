@@ -1,0 +1,26 @@
+import { MINUTE, SECOND } from '@/src/domain/time';
+import type { App } from './openApp';
+
+/** Reads the device's time on each second and on return to the foreground. Returns how to stop. */
+export function keepTime({ services, clock, alerts }: App): () => void {
+  let timer: ReturnType<typeof setTimeout>;
+
+  function onSecond() {
+    // iOS counts an alert down from when it was scheduled, so a jump in time needs new ones.
+    const jumped = services.clock.now() - clock.getState().deviceTime > MINUTE;
+    void clock.getState().tick();
+    if (jumped) void alerts.getState().sync();
+    timer = setTimeout(onSecond, SECOND - (services.clock.now() % SECOND));
+  }
+
+  onSecond();
+  const stopListening = services.device.onForeground(() => {
+    void clock.getState().tick();
+    void alerts.getState().sync();
+  });
+
+  return () => {
+    clearTimeout(timer);
+    stopListening();
+  };
+}
