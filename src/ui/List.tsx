@@ -1,0 +1,21 @@
+import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
+import { layoutStyles } from './layout';
+import { SPACING } from './tokens';
+
+/** A virtualized list in the screen's content column. Small batches keep each frame short. */
+export function List<Item>(props: FlatListProps<Item>) {
+  return (
+    <FlatList
+      keyboardShouldPersistTaps="handled"
+      initialNumToRender={8}
+      maxToRenderPerBatch={6}
+      windowSize={5}
+      contentContainerStyle={[layoutStyles.contentColumn, styles.content]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: SPACING.sm, paddingBottom: SPACING.lg },
+});

@@ -1,0 +1,86 @@
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useMemo,
+  useRef,
+  type PropsWithChildren,
+} from 'react';
+import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { SPACING } from './tokens';
+
+/** Space kept above a target, so that the field that an error belongs to is visible too. */
+const TOP_MARGIN = 140;
+
+const ScrollAreaContext = createContext<{
+  scrollToView: (view: View) => void;
+  submitCount: number;
+} | null>(null);
+
+interface ScrollAreaProps extends PropsWithChildren {
+  /** Increment to scroll to the first field error again. */
+  submitCount?: number;
+  contentStyle: StyleProp<ViewStyle>;
+}
+
+export function ScrollArea({ submitCount = 0, contentStyle, children }: ScrollAreaProps) {
+  const scrollRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  const viewport = useRef({ offset: 0, height: 0 });
+  const isScrollPending = useRef(false);
+
+  // Effects run in document order, so the topmost of several simultaneous targets wins.
+  const scrollToView = useCallback((view: View) => {
+    if (isScrollPending.current || viewport.current.height === 0) return;
+    isScrollPending.current = true;
+    requestAnimationFrame(() => {
+      isScrollPending.current = false;
+      if (!contentRef.current) return;
+      view.measureLayout(contentRef.current, (_left, top, _width, height) => {
+        const minOffset = top + height + SPACING.md - viewport.current.height;
+        const maxOffset = top - TOP_MARGIN;
+        const y = Math.max(0, minOffset, Math.min(viewport.current.offset, maxOffset));
+        scrollRef.current?.scrollTo({ y });
+      });
+    });
+  }, []);
+  const context = useMemo(() => ({ scrollToView, submitCount }), [scrollToView, submitCount]);
+
+  return (
+    <ScrollView
+      ref={scrollRef}
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={100}
+      onScroll={({ nativeEvent }) => {
+        viewport.current.offset = nativeEvent.contentOffset.y;
+      }}
+      onLayout={({ nativeEvent }) => {
+        viewport.current.height = nativeEvent.layout.height;
+      }}
+      contentContainerStyle={styles.grow}
+    >
+      <View ref={contentRef} collapsable={false} style={[styles.grow, contentStyle]}>
+        <ScrollAreaContext value={context}>{children}</ScrollAreaContext>
+      </View>
+    </ScrollView>
+  );
+}
+
+/** Scrolls into view on mount and, with `isError`, on each later submit. */
+export function ScrollTarget({ isError, children }: PropsWithChildren<{ isError?: boolean }>) {
+  const viewRef = useRef<View>(null);
+  const scrollArea = useContext(ScrollAreaContext);
+  const scrollToView = scrollArea?.scrollToView;
+  const submitCount = isError ? scrollArea?.submitCount : 0;
+  useEffect(() => {
+    if (viewRef.current) scrollToView?.(viewRef.current);
+  }, [scrollToView, submitCount]);
+  return (
+    <View ref={viewRef} collapsable={false} style={styles.target}>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ grow: { flexGrow: 1 }, target: { gap: SPACING.sm } });

@@ -1,0 +1,62 @@
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon, type IconName } from './Icon';
+import { getSpaceKeyProps } from './spaceKey';
+import { Text } from './Text';
+import { createThemedStyles } from './theme';
+import { SIZES, SPACING } from './tokens';
+import { Touchable } from './Touchable';
+
+export function TabBar({ label, children }: PropsWithChildren<{ label: string }>) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      role="navigation"
+      aria-label={label}
+      style={[styles.bar, { paddingBottom: insets.bottom }]}
+    >
+      <View role="tablist" style={styles.tabList}>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+interface TabProps {
+  label: string;
+  icon: IconName;
+  selected: boolean;
+  onPress: () => void;
+}
+
+export function Tab({ label, icon, selected, onPress }: TabProps) {
+  const styles = useStyles();
+  const color = selected ? 'accent' : 'muted';
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={selected}
+      onPress={onPress}
+      {...getSpaceKeyProps(onPress)}
+      style={styles.tab}
+    >
+      <Icon name={icon} color={color} />
+      <Text variant="tab" color={color}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  bar: { borderTopWidth: 1, borderColor: colors.line, backgroundColor: colors.card },
+  tabList: {
+    flexDirection: 'row',
+    width: '100%',
+    maxWidth: SIZES.maxContentWidth,
+    alignSelf: 'center',
+  },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: SPACING.sm },
+}));
