@@ -9,6 +9,7 @@ export const APP = {
   retry: 'Try again',
   loading: 'Loading',
   toCalculator: 'Go to Calculator',
+  unnamedOperator: 'your operator',
   setBy: (operator: string) => `Set by ${operator}`,
 };
 

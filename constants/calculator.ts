@@ -10,6 +10,7 @@ export const CALCULATOR = {
   compare: 'Compare',
   chooseType: 'Choose a fluid type.',
   chooseProduct: 'Choose a product',
+  noTableForFleet: 'This fluid has no table for your operator’s aircraft. Choose another.',
   moreConditions: 'More…',
   moreConditionsLabel: 'More conditions',
   flipSign: 'Change the sign',

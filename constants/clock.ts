@@ -1,7 +1,7 @@
 import { isSingle, type Time } from '@/src/domain/answer';
 import type { Limits } from '@/src/domain/clock/limits';
 import type { StartProblem } from '@/src/domain/clock/startTime';
-import type { ClockStatus } from '@/src/domain/clock/status';
+import type { ClockStatus, Light } from '@/src/domain/clock/status';
 import type { TimeZone } from '@/src/domain/time';
 import { refusalReason } from './answers';
 import { formatMinutes, formatTime } from './format/quantities';
@@ -29,6 +29,13 @@ export const CLOCK = {
   open: (state: string) => `${state}. Open Clock`,
   setBack: (by: number) =>
     `The device’s time was set back by ${formatSpan(by)}. More time may have passed than is shown: check against another clock.`,
+};
+
+export const LIGHT_NAMES: Record<Light, string> = {
+  green: 'Green light',
+  amber: 'Amber light',
+  red: 'Red light',
+  grey: 'Grey light',
 };
 
 type State = Pick<ClockStatus, 'light' | 'limits'>;
@@ -76,6 +83,7 @@ export const limitsText = (limits: Limits) =>
 
 export const TIME_FIELD = {
   label: (what: string, zone: TimeZone) => `${what} (${zone === 'utc' ? 'UTC' : 'local'})`,
+  placeholder: 'HHMM',
   unreadable: 'Enter four digits, like 1402.',
 };
 
@@ -118,5 +126,6 @@ export const WEATHER_CHANGE = {
   confirm: 'Confirm new weather',
   noGain: 'Better weather never adds time.',
   staysWithout: 'A clock without a time never gains one.',
-  becomes: (state: string) => `The clock will read: ${state}`,
+  becomesAllowance: 'This is an allowance time: the smallest limit of the old and new weather.',
+  nextState: 'Clock will read',
 };

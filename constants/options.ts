@@ -1,5 +1,4 @@
 import { INTENSITIES } from '@/src/domain/conditions';
-import { SPEED_CLASSES, SURFACES } from '@/src/domain/fluids';
 import { ALERT_MODES } from '@/src/domain/settings';
 import { PELLET_MIXES, type Precipitation } from '@/src/domain/sky';
 import { TABLE_TYPES } from '@/src/domain/tables';
@@ -12,7 +11,6 @@ import {
   MIX_NAMES,
   PRECIPITATION_NAMES,
   TABLE_TYPE_NAMES,
-  VARIANT_NAMES,
 } from './terms';
 
 const optionsOf = <T extends string>(values: readonly T[], names: Record<NoInfer<T>, string>) =>
@@ -33,8 +31,6 @@ export const PELLET_INTENSITY_OPTIONS = SNOW_INTENSITY_OPTIONS.filter(
 export const MIX_OPTIONS = optionsOf(PELLET_MIXES, MIX_NAMES);
 export const DAYLIGHT_OPTIONS = optionsOf(DAYLIGHTS, DAYLIGHT_NAMES);
 export const VISIBILITY_UNIT_OPTIONS = optionsOf(VISIBILITY_UNITS, { SM: 'Miles', m: 'Metres' });
-export const SURFACE_OPTIONS = optionsOf(SURFACES, VARIANT_NAMES);
-export const SPEED_CLASS_OPTIONS = optionsOf(SPEED_CLASSES, VARIANT_NAMES);
 export const TABLE_TYPE_OPTIONS = optionsOf(TABLE_TYPES, TABLE_TYPE_NAMES);
 export const TEMP_UNIT_OPTIONS = optionsOf(TEMP_UNITS, { C: '°C', F: '°F' });
 export const TIME_ZONE_OPTIONS = optionsOf(TIME_ZONES, { local: 'Local', utc: 'UTC' });

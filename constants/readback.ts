@@ -25,7 +25,7 @@ export interface Detail {
   value: string;
 }
 
-const details = (values: Record<string, string | null | undefined>): Detail[] =>
+export const createDetails = (values: Record<string, string | null | undefined>): Detail[] =>
   Object.entries(values).flatMap(([label, value]) => (value ? { label, value } : []));
 
 export const describeFluid = ({
@@ -65,7 +65,7 @@ export function describeIntensityBasis(weather: Weather): string | null {
 }
 
 export const treatmentDetails = (treatment: Treatment): Detail[] =>
-  details({
+  createDetails({
     [LABELS.fluid]: describeFluid(treatment),
     [treatment.variant && isSurface(treatment.variant) ? LABELS.surface : LABELS.speedClass]:
       treatment.variant && VARIANT_NAMES[treatment.variant],
@@ -81,7 +81,7 @@ export const tableTypeDetail = ({ tableType }: Treatment): Detail => ({
 /** Every input of an answer, and where in the tables it was found. */
 export const calculationDetails = ({ treatment, weather, outcome }: Calculation): Detail[] => [
   ...treatmentDetails(treatment),
-  ...details({
+  ...createDetails({
     [LABELS.weather]: describeSky(weather),
     [LABELS.visibility]: weather.visibilityCheck && describeIntensityBasis(weather),
     [LABELS.oat]: formatBothUnits(weather.oat),

@@ -7,6 +7,9 @@ export const DATA_DIR = path.join(ROOT, 'data');
 /** The built data package and its PDFs. */
 export const GENERATED_DIR = path.join(ROOT, 'generated');
 
+/** The production web build. */
+export const DIST_DIR = path.join(ROOT, 'dist');
+
 /** Scratch output of the checks, benchmarks and screenshots. */
 export const BUILD_DIR = path.join(ROOT, '.build');
 

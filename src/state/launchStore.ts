@@ -8,11 +8,11 @@ interface LaunchState {
   app: App | null;
   failure: LaunchFailure | null;
   /** Whether a clock was running at launch and the app has yet to leave its first route. */
-  headingForClock: boolean;
+  isClockRedirectPending: boolean;
   /** Switches to a newer version of the app that is waiting. */
   applyUpdate: (() => void) | null;
   open: () => Promise<void>;
-  arrive: () => void;
+  completeClockRedirect: () => void;
 }
 
 /** Starts to open the app at once, so that the database opens while the screens load. */
@@ -20,20 +20,20 @@ export function createLaunchStore(services: Services) {
   const store = createStore<LaunchState>((set) => ({
     app: null,
     failure: null,
-    headingForClock: false,
+    isClockRedirectPending: false,
     applyUpdate: null,
 
     open: async () => {
       set({ failure: null });
       try {
         const app = await openApp(services);
-        set({ app, headingForClock: app.clock.getState().running !== null });
+        set({ app, isClockRedirectPending: app.clock.getState().running !== null });
       } catch (error) {
         set({ failure: launchFailureOf(error) });
       }
     },
 
-    arrive: () => set({ headingForClock: false }),
+    completeClockRedirect: () => set({ isClockRedirectPending: false }),
   }));
 
   services.device.onUpdateReady((applyUpdate) => store.setState({ applyUpdate }));

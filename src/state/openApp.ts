@@ -40,7 +40,7 @@ export async function openApp(services: Services) {
   return {
     services,
     reference,
-    saveFailure: storage.failure,
+    storage,
     settings,
     calculator,
     clock,

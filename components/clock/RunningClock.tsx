@@ -1,0 +1,58 @@
+import { CLOCK } from '@/constants/clock';
+import { formatClock } from '@/constants/format/times';
+import { describeWeather, marksFor, tableTypeDetail, treatmentDetails } from '@/constants/readback';
+import { LABELS } from '@/constants/terms';
+import { useKeepAwake } from '@/hooks/clock/useKeepAwake';
+import { useSessionMinute } from '@/hooks/clock/useNow';
+import { useClockActions, useLight } from '@/hooks/clock/useRunningSession';
+import { useSettings } from '@/hooks/useSettings';
+import { latestCalculation, limitsOf, type Session } from '@/src/domain/clock/session';
+import { DetailList } from '@/src/ui/DetailList';
+import { Column } from '@/src/ui/layout';
+import { Notice } from '@/src/ui/Notice';
+import { FlightRow } from '../history/FlightRow';
+import { MarkList } from '../shell/MarkList';
+import { AlertStatus } from './AlertStatus';
+import { LimitLabels } from './LimitLabels';
+import { LiveTimers } from './LiveTimers';
+import { StatusCard } from './StatusCard';
+
+export function RunningClock({ session }: { session: Session }) {
+  useKeepAwake();
+  const light = useLight(session);
+  const limits = limitsOf(session);
+  return (
+    <>
+      <StatusCard session={session} light={light} />
+      {session.setBackBy > 0 && <Notice announce message={CLOCK.setBack(session.setBackBy)} />}
+      <Column gap="xs">
+        <LiveTimers session={session} />
+        {limits.kind === 'time' && <LimitLabels session={session} limits={limits} />}
+      </Column>
+      {limits.kind === 'time' && <AlertStatus limits={limits} />}
+      <MarkList marks={marksFor(session.provenance, latestCalculation(session).outcome)} />
+      <ClockDetails session={session} />
+    </>
+  );
+}
+
+function ClockDetails({ session }: { session: Session }) {
+  const { timeZone, tempUnit } = useSettings();
+  const { saveFlight } = useClockActions();
+  const now = useSessionMinute();
+  const { treatment, weather } = latestCalculation(session);
+  const startDetail = { label: CLOCK.start, value: formatClock(session.appliedAt, timeZone) };
+  const details = [
+    // With limits, the start time is shown under the progress bar.
+    ...(limitsOf(session).kind === 'time' ? [] : [startDetail]),
+    { label: CLOCK.now, value: formatClock(now, timeZone) },
+    ...treatmentDetails(treatment),
+    ...(treatment.tableType === 'adjusted' ? [tableTypeDetail(treatment)] : []),
+    { label: LABELS.weather, value: describeWeather(weather, tempUnit) },
+  ];
+  return (
+    <DetailList details={details}>
+      <FlightRow session={session} saveFlight={saveFlight} />
+    </DetailList>
+  );
+}

@@ -1,0 +1,36 @@
+import { useEffect, useState } from 'react';
+import type { Flight, Session } from '@/src/domain/clock/session';
+import { goBack } from '../navigation';
+import { useApp } from '../useApp';
+
+type SessionQuery =
+  { status: 'loading' | 'failed' | 'missing' } | { status: 'ready'; session: Session };
+
+export function usePastSession(id: string) {
+  const { history } = useApp();
+  const [query, setQuery] = useState<SessionQuery>({ status: 'loading' });
+
+  useEffect(() => {
+    history
+      .getState()
+      .find(id)
+      .then(
+        (session) => setQuery(session ? { status: 'ready', session } : { status: 'missing' }),
+        () => setQuery({ status: 'failed' }),
+      );
+  }, [history, id]);
+
+  async function saveFlight(flight: Flight): Promise<boolean> {
+    if (query.status !== 'ready') return false;
+    const isSaved = await history.getState().setFlight(query.session, flight);
+    if (isSaved) setQuery({ status: 'ready', session: { ...query.session, ...flight } });
+    return isSaved;
+  }
+
+  async function deleteSession() {
+    const isDeleted = await history.getState().remove(id);
+    if (isDeleted) goBack('/history');
+  }
+
+  return { query, saveFlight, deleteSession: () => void deleteSession() };
+}

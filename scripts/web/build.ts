@@ -1,0 +1,5 @@
+import { runCommand } from '../common/command';
+import { DIST_DIR } from '../common/paths';
+import { buildWebApp } from './buildWebApp';
+
+runCommand(() => buildWebApp({ outputDirectory: DIST_DIR }));
