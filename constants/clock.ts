@@ -19,6 +19,7 @@ export const CLOCK = {
   until: (time: string) => `Until ${time}`,
   expires: (time: string) => `Expires ${time}`,
   expired: (time: string) => `Expired ${time}`,
+  shortestTimeApplies: 'The weather has changed. The shortest time since the start applies.',
   editStart: 'Edit start time',
   newCalculation: 'New calculation',
   stop: 'Stop',

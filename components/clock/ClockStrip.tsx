@@ -40,7 +40,7 @@ function RunningStrip({ session }: { session: Session }) {
         style={[layoutStyles.contentColumn, styles.strip]}
       >
         <Icon name={icon} color={foreground} size={20} />
-        <Text variant="axisStrong" color={foreground} fill>
+        <Text variant="compactStrong" color={foreground} fill>
           {name}
         </Text>
         {areAlertsOff && <Icon name="bellOff" color={foreground} size={16} />}
@@ -54,7 +54,7 @@ function StripCountdown({ session, color }: { session: Session; color: ColorName
   const status = statusAt(session, useSessionTime());
   const duration = formatDuration(Math.abs(status.countdown?.left ?? status.elapsed));
   return (
-    <Text variant="axisStrong" color={color} align="right" tabular>
+    <Text variant="compactStrong" color={color} align="right" tabular>
       {`${duration} ${stripCaption(status)}`}
     </Text>
   );

@@ -52,11 +52,11 @@ function Label({ name, time, hasAlert, align }: LabelProps) {
       <Column gap="none" align={align}>
         <Row gap="xs">
           {hasAlert && <Icon name="bell" color="muted" size={14} />}
-          <Text variant="axis" color="muted">
+          <Text variant="compact" color="muted">
             {name}
           </Text>
         </Row>
-        <Text variant="axisStrong" tabular>
+        <Text variant="compactStrong" tabular>
           {time}
         </Text>
       </Column>

@@ -6,10 +6,17 @@ import { useKeepAwake } from '@/hooks/clock/useKeepAwake';
 import { useSessionMinute } from '@/hooks/clock/useNow';
 import { useClockActions, useLight } from '@/hooks/clock/useRunningSession';
 import { useSettings } from '@/hooks/useSettings';
-import { latestCalculation, limitsOf, type Session } from '@/src/domain/clock/session';
+import {
+  latestCalculation,
+  limitsOf,
+  weatherChanges,
+  type Session,
+} from '@/src/domain/clock/session';
 import { DetailList } from '@/src/ui/DetailList';
+import { Hint } from '@/src/ui/Hint';
 import { Column } from '@/src/ui/layout';
 import { Notice } from '@/src/ui/Notice';
+import { ScrollTarget } from '@/src/ui/ScrollArea';
 import { FlightRow } from '../history/FlightRow';
 import { MarkList } from '../shell/MarkList';
 import { AlertStatus } from './AlertStatus';
@@ -23,7 +30,10 @@ export function RunningClock({ session }: { session: Session }) {
   const limits = limitsOf(session);
   return (
     <>
-      <StatusCard session={session} light={light} />
+      {/* The key scrolls the card back into view whenever the light or the session changes. */}
+      <ScrollTarget key={[session.id, session.changes.length, light].join()}>
+        <StatusCard session={session} light={light} />
+      </ScrollTarget>
       {session.setBackBy > 0 && <Notice announce message={CLOCK.setBack(session.setBackBy)} />}
       <Column gap="xs">
         <LiveTimers session={session} />
@@ -32,6 +42,7 @@ export function RunningClock({ session }: { session: Session }) {
       {limits.kind === 'time' && <AlertStatus limits={limits} />}
       <MarkList marks={marksFor(session.provenance, latestCalculation(session).outcome)} />
       <ClockDetails session={session} />
+      {weatherChanges(session).length > 0 && <Hint message={CLOCK.shortestTimeApplies} />}
     </>
   );
 }

@@ -1,19 +1,16 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { SEARCH, VIEWER } from '@/constants/documents';
 import { useDocumentViewer } from '@/hooks/documents/useDocumentViewer';
 import type { DocumentTarget } from '@/src/domain/documentLink';
 import { EmptyState } from '@/src/ui/EmptyState';
 import { IconButton } from '@/src/ui/IconButton';
-import { layoutStyles } from '@/src/ui/layout';
-import { Notice } from '@/src/ui/Notice';
-import { SPACING } from '@/src/ui/tokens';
 import { StackScreen } from '../shell/AppScreen';
 import { SearchPanel } from './SearchPanel';
+import { SourceCaption } from './SourceCaption';
 import { ViewerToolbar } from './ViewerToolbar';
 
 export function DocumentViewer({ target }: { target: DocumentTarget }) {
-  const { info, cell, highlight } = target;
+  const { info, source, highlight } = target;
   const { PdfView, viewRef, page, hasFailed, setPage, handleFailure, goToPage, zoomIn, zoomOut } =
     useDocumentViewer(target.page);
   const [isSearchOpen, setIsSearchOpen] = useState(false);
@@ -55,14 +52,8 @@ export function DocumentViewer({ target }: { target: DocumentTarget }) {
         />
       }
     >
-      {cell && (
-        <View style={[layoutStyles.contentColumn, styles.cellCaption]}>
-          <Notice
-            icon="info"
-            message={`${VIEWER.row(cell)}\n${VIEWER.column(cell)}`}
-            action={{ label: VIEWER.page(target.page), onPress: () => goToPage(target.page) }}
-          />
-        </View>
+      {source && (
+        <SourceCaption source={source} page={target.page} onPress={() => goToPage(target.page)} />
       )}
       <PdfView
         ref={viewRef}
@@ -78,5 +69,3 @@ export function DocumentViewer({ target }: { target: DocumentTarget }) {
     </StackScreen>
   );
 }
-
-const styles = StyleSheet.create({ cellCaption: { paddingBottom: SPACING.sm } });

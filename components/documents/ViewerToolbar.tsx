@@ -38,7 +38,7 @@ export function ViewerToolbar({
   return (
     <>
       <FieldError message={activeDraft?.error} />
-      <Row gap="none" wrap>
+      <Row gap="none">
         <IconButton
           accessibilityLabel={VIEWER.previous}
           icon="chevronLeft"
@@ -54,6 +54,7 @@ export function ViewerToolbar({
           textAlign="center"
           inputMode="numeric"
           enterKeyHint="go"
+          minCharacters={2}
           maxLength={5}
           value={activeDraft?.text ?? String(page)}
           invalid={activeDraft?.error !== undefined}
@@ -67,10 +68,8 @@ export function ViewerToolbar({
           disabled={page >= pageCount}
           onPress={() => onGoToPage(page + 1)}
         />
-        <Row gap="none">
-          <IconButton accessibilityLabel={VIEWER.zoomOut} icon="zoomOut" onPress={onZoomOut} />
-          <IconButton accessibilityLabel={VIEWER.zoomIn} icon="zoomIn" onPress={onZoomIn} />
-        </Row>
+        <IconButton accessibilityLabel={VIEWER.zoomOut} icon="zoomOut" onPress={onZoomOut} />
+        <IconButton accessibilityLabel={VIEWER.zoomIn} icon="zoomIn" onPress={onZoomIn} />
       </Row>
     </>
   );

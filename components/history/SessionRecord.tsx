@@ -6,7 +6,7 @@ import { marksFor } from '@/constants/readback';
 import { SETTINGS } from '@/constants/settings';
 import type { SaveFlight } from '@/hooks/history/useFlightForm';
 import { useSettings } from '@/hooks/useSettings';
-import { limitsOf, type Session } from '@/src/domain/clock/session';
+import type { Session } from '@/src/domain/clock/session';
 import { Card } from '@/src/ui/Card';
 import { DetailList } from '@/src/ui/DetailList';
 import { Column, Row } from '@/src/ui/layout';
@@ -32,7 +32,7 @@ export function SessionRecord({
   const { provenance, stop } = session;
   const { label, status } = getRecordedStatus(session);
   const { color, tint } = LIGHT_APPEARANCE[status.light];
-  const limits = limitsOf(session);
+  const { limits } = status;
   return (
     <>
       <Card background={tint} border={color}>

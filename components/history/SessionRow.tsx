@@ -4,7 +4,7 @@ import { formatClock } from '@/constants/format/times';
 import { HISTORY } from '@/constants/history';
 import { describeFluid, describeWeather, marksFor } from '@/constants/readback';
 import { useSettings } from '@/hooks/useSettings';
-import { latestCalculation, limitsOf, type Session } from '@/src/domain/clock/session';
+import type { Session } from '@/src/domain/clock/session';
 import { IconButton } from '@/src/ui/IconButton';
 import { Column } from '@/src/ui/layout';
 import { SwipeToDelete } from '@/src/ui/SwipeToDelete';
@@ -25,14 +25,13 @@ interface SessionRowProps {
 export function SessionRow({ session, onOpen, onDelete }: SessionRowProps) {
   const styles = useStyles();
   const { timeZone, tempUnit } = useSettings();
-  const { treatment, weather } = latestCalculation(session);
-  const { label, status } = getRecordedStatus(session);
-  const limits = limitsOf(session);
+  const { label, status, weather } = getRecordedStatus(session);
+  const { limits } = status;
   const title = [formatClock(session.appliedAt, timeZone), session.flightNumber]
     .filter(Boolean)
     .join(' · ');
   const detailLines = [
-    describeFluid(treatment),
+    describeFluid(session.calculation.treatment),
     describeWeather(weather, tempUnit),
     `${limitsLabel(limits)}: ${limitsText(limits)}`,
     ...marksFor(session.provenance),

@@ -1,13 +1,16 @@
 import { HISTORY } from '@/constants/history';
-import type { Session } from '@/src/domain/clock/session';
+import { weatherChanges, type Session } from '@/src/domain/clock/session';
 import { statusAt, statusAtStop, statusAtTakeOff } from '@/src/domain/clock/status';
+import { MINUTE } from '@/src/domain/time';
 
-/** The status at take-off if a take-off time is recorded, otherwise the status at stop. */
+/** The status and weather at take-off if a take-off time is recorded, otherwise at stop. */
 export function getRecordedStatus(session: Session) {
   const takeOffStatus = statusAtTakeOff(session);
-  if (takeOffStatus) return { label: HISTORY.atTakeOff, status: takeOffStatus };
+  const cutoff = session.takeOffAt === null ? Infinity : session.takeOffAt + MINUTE;
+  const lastChange = weatherChanges(session).findLast(({ at }) => at < cutoff);
   return {
-    label: HISTORY.atStop,
-    status: statusAtStop(session) ?? statusAt(session, session.seenAt),
+    label: takeOffStatus ? HISTORY.atTakeOff : HISTORY.atStop,
+    status: takeOffStatus ?? statusAtStop(session) ?? statusAt(session, session.seenAt),
+    weather: (lastChange ?? session).calculation.weather,
   };
 }

@@ -24,9 +24,11 @@ export const formatDate = (isoDate: string) => inZone(Date.parse(isoDate), 'utc'
 
 /** mm:ss or h:mm:ss, rounded down. */
 export function formatDuration(duration: number): string {
-  const whole = Math.floor(duration / SECOND) * SECOND;
-  const hours = Math.floor(whole / HOUR);
-  return `${hours > 0 ? `${hours}:` : ''}${inZone(whole, 'utc', 'mm:ss')}`;
+  const hours = Math.floor(duration / HOUR);
+  const minutesAndSeconds = [(duration % HOUR) / MINUTE, (duration % MINUTE) / SECOND]
+    .map((value) => String(Math.floor(value)).padStart(2, '0'))
+    .join(':');
+  return hours > 0 ? `${hours}:${minutesAndSeconds}` : minutesAndSeconds;
 }
 
 /** "8 min", "2 h 5 min" or "3 days", rounded down. */

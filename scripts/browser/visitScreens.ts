@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { DAY, MINUTE, SECOND } from '@/src/domain/time';
+import { DAY, MINUTE } from '@/src/domain/time';
 import {
   enterLightSnow,
   getButton,
@@ -15,6 +15,7 @@ import {
   stopClock,
   writeClipboard,
 } from './actions';
+import { setDeviceTime } from './deviceTime';
 
 const START_TIME = Date.parse('2027-01-12T14:02:00Z');
 const REPORT = 'KBUF 121354Z 27018G28KT 3/4SM -SN OVC009 M03/M04 A2990 RMK AO2 T10331039';
@@ -117,8 +118,7 @@ async function visitResultAndDocuments(page: Page, onScreen: OnScreen) {
 
 async function visitClock(page: Page, onScreen: OnScreen) {
   async function setElapsed(duration: number, state: string) {
-    await page.clock.setSystemTime(START_TIME + duration);
-    await page.clock.runFor(SECOND);
+    await setDeviceTime(page, START_TIME + duration);
     await getHeading(page, state).waitFor();
   }
   await pressButton(page, 'Start HOT Clock');
@@ -184,8 +184,7 @@ async function visitErrorStates(page: Page, onScreen: OnScreen) {
     await onScreen(`link${path.replaceAll('/', '-')}`);
   }
   await pressButton(page, 'Go to Calculator');
-  await page.clock.setSystemTime(START_TIME + 365 * DAY);
-  await page.clock.runFor(SECOND);
+  await setDeviceTime(page, START_TIME + 365 * DAY);
   await enterLightSnow(page);
   await pressButton(page, 'Calculate');
   await getHeading(page, /has ended$/).waitFor();
@@ -197,7 +196,7 @@ async function visitErrorStates(page: Page, onScreen: OnScreen) {
  * context with `baseURL` set and the notification and clipboard permissions granted.
  */
 export async function visitScreens(page: Page, onScreen: OnScreen): Promise<void> {
-  await page.clock.install({ time: START_TIME });
+  await setDeviceTime(page, START_TIME);
   await page.goto('/');
   await visitEmptyStates(page, onScreen);
   await visitSettings(page, onScreen);

@@ -2,4 +2,4 @@ import { runCommand } from '../common/command';
 import { DIST_DIR } from '../common/paths';
 import { buildWebApp } from './buildWebApp';
 
-runCommand(() => buildWebApp({ outputDirectory: DIST_DIR }));
+runCommand(() => buildWebApp(DIST_DIR));

@@ -1,18 +1,9 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { generateSW } from 'workbox-build';
-import { runExpo } from '../common/expo';
-import { ensurePackage, projectInputs } from '../data/ensurePackage';
+import { runExpo, runNode } from '../common/subprocess';
 
 const MAX_PRECACHED_FILE_BYTES = 200e6;
-
-interface WebBuildOptions {
-  outputDirectory: string;
-  /** `.` for the production entry, `dev` for the dev entry. */
-  projectDirectory?: string;
-  /** Defaults to WINGCLOCK_OPERATOR. Null builds for no operator. */
-  operatorFile?: string | null;
-}
 
 function copyPdfImageDecoders(outputDirectory: string): void {
   const packageDirectory = path.dirname(require.resolve('pdfjs-dist/package.json'));
@@ -47,13 +38,22 @@ async function addServiceWorker(outputDirectory: string): Promise<void> {
   if (warnings.length > 0) throw new Error(`generateSW: ${warnings.join('; ')}`);
 }
 
-export async function buildWebApp({
-  outputDirectory,
-  projectDirectory = '.',
-  operatorFile = projectInputs().operatorFile,
-}: WebBuildOptions): Promise<void> {
-  await ensurePackage({ ...projectInputs(), operatorFile });
+function exportProject(projectDirectory: string, outputDirectory: string): void {
   runExpo(['export', '--platform', 'web', '--output-dir', outputDirectory, projectDirectory]);
+}
+
+/** Rebuilds generated/ for `operatorFile`, or for no operator. */
+export function buildDataPackage(operatorFile = ''): void {
+  runNode(['--import', 'tsx', 'scripts/data/main.ts'], { WINGCLOCK_OPERATOR: operatorFile });
+}
+
+/** Builds the installable web app from the production entry and the data in generated/. */
+export async function buildWebApp(outputDirectory: string): Promise<void> {
+  exportProject('.', outputDirectory);
   copyPdfImageDecoders(outputDirectory);
   await addServiceWorker(outputDirectory);
+}
+
+export function buildDevEntry(outputDirectory: string): void {
+  exportProject('dev', outputDirectory);
 }

@@ -12,7 +12,7 @@ export type DocumentLink = { id: string } & Partial<
 export interface DocumentTarget {
   info: DocumentInfo;
   page: number;
-  cell: CellReference | null;
+  source: Source | null;
   highlight: Box | null;
 }
 
@@ -41,7 +41,7 @@ export function resolveDocumentLink(
 ): DocumentTarget | null {
   const info = reference.documents.find(({ id }) => id === link.id);
   if (!info) return null;
-  if (link.table === undefined) return { info, page: 1, cell: null, highlight: null };
+  if (link.table === undefined) return { info, page: 1, source: null, highlight: null };
 
   const set = findSet(reference, info.authorityId);
   const table = set && listTables(set).find(({ id }) => id === link.table);
@@ -49,9 +49,10 @@ export function resolveDocumentLink(
   if (!placement || link.version !== reference.version) return null;
 
   const { page } = placement;
-  if (!link.row && !link.column) return { info, page, cell: null, highlight: null };
   const cell = findCell(table, parseIndex(link.row), parseIndex(link.column));
-  return cell && { info, page, cell, highlight: cellBox(placement, cell.row, cell.column) };
+  const source = { tableId: table.id, tableNumber: table.number, tableType: table.type, cell };
+  if (!link.row && !link.column) return { info, page, source, highlight: null };
+  return cell && { info, page, source, highlight: cellBox(placement, cell.row, cell.column) };
 }
 
 const parseIndex = (text = '') => (/^\d+$/.test(text) ? Number(text) : -1);

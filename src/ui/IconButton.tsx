@@ -1,7 +1,7 @@
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { createThemedStyles } from './theme';
-import { RADIUS, SIZES } from './tokens';
+import { RADIUS } from './tokens';
 import { Touchable } from './Touchable';
 
 interface IconButtonProps {
@@ -42,7 +42,6 @@ export function IconButton({
 const useStyles = createThemedStyles((colors) => ({
   button: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.control },
   outlined: {
-    minWidth: SIZES.button,
     backgroundColor: colors.card,
     borderWidth: 1,
     borderColor: colors.fieldBorder,

@@ -1,9 +1,6 @@
 import { StyleSheet, Text } from 'react-native';
 import { useTheme } from './theme';
-import { FONT_FAMILIES, type ColorName } from './tokens';
-
-/** The advance width of a tabular digit of Inter Bold, in em. */
-const DIGIT_WIDTH = 0.65;
+import { DIGIT_WIDTH_EM, FONT_FAMILIES, type ColorName } from './tokens';
 
 interface LargeNumberProps {
   value: string;
@@ -13,7 +10,7 @@ interface LargeNumberProps {
 
 /** The largest font size, up to `maxFontSize`, at which `characterCount` digits fit in `width`. */
 export const fitFontSize = (characterCount: number, width: number, maxFontSize: number) =>
-  Math.min(maxFontSize, Math.floor(width / (characterCount * DIGIT_WIDTH)));
+  Math.min(maxFontSize, Math.floor(width / (characterCount * DIGIT_WIDTH_EM)));
 
 /** Ignores the system text scale: the caller sizes it to the available width. */
 export function LargeNumber({ value, fontSize, color = 'text' }: LargeNumberProps) {

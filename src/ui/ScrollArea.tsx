@@ -7,7 +7,14 @@ import {
   useRef,
   type PropsWithChildren,
 } from 'react';
-import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  ScrollView,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { SPACING } from './tokens';
 
 /** Space kept above a target, so that the field that an error belongs to is visible too. */
@@ -50,6 +57,8 @@ export function ScrollArea({ submitCount = 0, contentStyle, children }: ScrollAr
   return (
     <ScrollView
       ref={scrollRef}
+      // Lets a keyboard scroll content that has no focusable element.
+      {...Platform.select({ web: { tabIndex: 0 as const } })}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={100}
       onScroll={({ nativeEvent }) => {

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import type { ChoiceProps } from './option';
 import { RadioButton } from './RadioButton';
 import { createThemedStyles, useTheme } from './theme';
-import { RADIUS, SIZES, SPACING } from './tokens';
+import { RADIUS, SPACING } from './tokens';
 import { useLayoutMetrics } from './useLayoutMetrics';
 
 /** Below this width per segment (in dp at text scale 1), a one-word label can break mid-word. */
@@ -51,5 +51,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   equalWidth: { flex: 1 },
   labelWidth: { flexGrow: 1, maxWidth: '100%' },
-  compact: { minWidth: SIZES.button, paddingHorizontal: SPACING.md },
+  compact: { paddingHorizontal: SPACING.md },
 }));

@@ -16,7 +16,7 @@ export function Select<T extends string>({ fill, ...props }: SelectProps<T>) {
   const selection = props.options.find((option) => option.value === props.value);
   return (
     <PickerTrigger {...props} style={fill && styles.fill}>
-      <View style={styles.box}>
+      <View style={[styles.box, styles.selectBox]}>
         <Text variant={selection ? 'bodyStrong' : 'body'} color={selection ? 'text' : 'muted'} fill>
           {selection?.label ?? props.placeholder}
         </Text>

@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, TextInput, type TextInputProps } from 'react-nat
 import { useFieldStyles } from './fieldStyles';
 import { getFontStyle, Text } from './Text';
 import { useTheme } from './theme';
-import { SIZES, SPACING, TEXT_VARIANTS, type TextVariant } from './tokens';
+import { DIGIT_WIDTH_EM, SIZES, SPACING, TEXT_VARIANTS, type TextVariant } from './tokens';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   /** The accessible name. */
@@ -12,6 +12,8 @@ interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   prefix?: string;
   suffix?: string;
   variant?: TextVariant;
+  /** The input is at least wide enough for this many digits. */
+  minCharacters?: number;
   invalid?: boolean;
   /** Takes the remaining width of a row. */
   fill?: boolean;
@@ -22,6 +24,7 @@ export function TextField({
   prefix,
   suffix,
   variant = 'body',
+  minCharacters = 5,
   invalid,
   fill,
   textAlign,
@@ -30,6 +33,7 @@ export function TextField({
 }: TextFieldProps) {
   const fieldStyles = useFieldStyles();
   const { colors, textScale, manualTextScale } = useTheme();
+  const minWidth = minCharacters * DIGIT_WIDTH_EM * getFontStyle(variant, textScale).fontSize;
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   // lineHeight is omitted: on iOS it misaligns the text of a single-line input.
@@ -64,7 +68,7 @@ export function TextField({
         style={[
           styles.input,
           inputProps.multiline && styles.multiline,
-          { fontFamily, fontSize, textAlign, color: colors.text, width: 32 * textScale },
+          { fontFamily, fontSize, textAlign, color: colors.text, width: minWidth },
         ]}
       />
       {suffix && <Affix text={suffix} />}
@@ -74,7 +78,7 @@ export function TextField({
 
 function Affix({ text }: { text: string }) {
   return (
-    <Text variant="captionStrong" color="muted" aria-hidden>
+    <Text variant="compactStrong" color="muted" aria-hidden>
       {text}
     </Text>
   );

@@ -5,14 +5,15 @@ export const useFieldStyles = createThemedStyles((colors) => ({
   box: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
+    gap: SPACING.xs,
     minHeight: SIZES.touchTarget,
-    paddingHorizontal: SPACING.md + 2,
+    paddingHorizontal: SPACING.md - 3,
     borderRadius: RADIUS.control,
     borderWidth: 1,
     borderColor: colors.fieldBorder,
     backgroundColor: colors.card,
   },
+  selectBox: { paddingLeft: SPACING.lg, paddingVertical: SPACING.xs },
   fill: { flexGrow: 1, flexShrink: 1 },
   focused: {
     borderColor: colors.accent,

@@ -51,6 +51,9 @@ export const FONT_FAMILIES = {
   bold: 'Inter-Bold',
 };
 
+/** The advance width of a tabular digit of Inter Bold. */
+export const DIGIT_WIDTH_EM = 0.64;
+
 /** `maxScale` caps the system text scale for text that is already large or has a fixed slot. */
 export const TEXT_VARIANTS = {
   title: { fontSize: 26, lineHeight: 32, weight: 'bold', maxScale: 1.3 },
@@ -61,8 +64,8 @@ export const TEXT_VARIANTS = {
   label: { fontSize: 15, lineHeight: 19, weight: 'semiBold', maxScale: 2 },
   caption: { fontSize: 14, lineHeight: 19, weight: 'regular', maxScale: 2 },
   captionStrong: { fontSize: 14, lineHeight: 19, weight: 'semiBold', maxScale: 2 },
-  axis: { fontSize: 14, lineHeight: 19, weight: 'regular', maxScale: 1.4 },
-  axisStrong: { fontSize: 15, lineHeight: 19, weight: 'semiBold', maxScale: 1.4 },
+  compact: { fontSize: 14, lineHeight: 19, weight: 'regular', maxScale: 1.4 },
+  compactStrong: { fontSize: 15, lineHeight: 19, weight: 'semiBold', maxScale: 1.4 },
   headerNote: { fontSize: 13, lineHeight: 18, weight: 'regular', maxScale: 1.15 },
   tab: { fontSize: 12, lineHeight: 16, weight: 'semiBold', maxScale: 1.15 },
 } as const;

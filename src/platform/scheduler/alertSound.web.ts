@@ -1,21 +1,26 @@
-import { Asset } from 'expo-asset';
-import alertSoundAsset from '@/assets/sounds/alert.wav';
+const TONE_FREQUENCIES_HZ = [880, 660, 880, 660, 880, 660, 880, 660];
+const TONE_SECONDS = 0.25;
 
-let audio: HTMLAudioElement | undefined;
+let audioContext: AudioContext | undefined;
 
-function getAudio(): HTMLAudioElement {
-  audio ??= new Audio(Asset.fromModule(alertSoundAsset).uri);
-  return audio;
+function resumeAudioContext(): AudioContext {
+  audioContext ??= new AudioContext();
+  if (audioContext.state !== 'running') void audioContext.resume();
+  return audioContext;
 }
 
-// Autoplay is refused until the first tap on the page. The notification has its own sound.
-const ignoreAutoplayError = () => undefined;
-
-/** Safari lets a script play an audio element only after a user gesture has loaded it. */
-export function unlockAudioOnGesture(): void {
-  window.addEventListener('click', () => getAudio().load(), { once: true, capture: true });
+/** Browsers allow audio only once a user gesture has resumed the audio context. */
+export function unlockAudio(): void {
+  resumeAudioContext();
 }
 
 export function playAlertSound(): void {
-  getAudio().play().catch(ignoreAutoplayError);
+  const context = resumeAudioContext();
+  const oscillator = new OscillatorNode(context, { type: 'triangle' });
+  TONE_FREQUENCIES_HZ.forEach((frequency, index) => {
+    oscillator.frequency.setValueAtTime(frequency, context.currentTime + index * TONE_SECONDS);
+  });
+  oscillator.connect(context.destination);
+  oscillator.start();
+  oscillator.stop(context.currentTime + TONE_FREQUENCIES_HZ.length * TONE_SECONDS);
 }

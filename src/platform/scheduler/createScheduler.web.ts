@@ -1,5 +1,5 @@
 import type { AlertScheduler, AlertText, Clock, Permission } from '@/src/state/services';
-import { playAlertSound, unlockAudioOnGesture } from './alertSound.web';
+import { playAlertSound, unlockAudio } from './alertSound.web';
 
 /** A timeout pauses while the device sleeps, so due alerts are also polled at this interval. */
 const POLL_INTERVAL_MS = 1000;
@@ -59,7 +59,10 @@ export function createScheduler(clock: Clock): AlertScheduler {
     }
   }, POLL_INTERVAL_MS);
 
-  unlockAudioOnGesture();
+  // Covers a clock that was restored by a reload, and so had no tap on "Start clock".
+  window.addEventListener('click', () => pendingAlerts.size > 0 && unlockAudio(), {
+    capture: true,
+  });
   // Posted by public/notification-click.js.
   navigator.serviceWorker?.addEventListener('message', (event) => {
     if (event.data === 'notification-click') emitTap();
@@ -83,6 +86,7 @@ export function createScheduler(clock: Clock): AlertScheduler {
     permission: () => Promise.resolve(getPermission()),
 
     async requestPermission() {
+      unlockAudio();
       if (hasNotificationApi()) await Notification.requestPermission();
     },
 
