@@ -26,7 +26,6 @@ module.exports = {
       ],
       // The path alias of tsconfig.json.
       moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
-      transform: { '\\.[jt]sx?$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
       // @exodus/bytes is published as ES modules only.
       transformIgnorePatterns: ['/node_modules/(?!@exodus/bytes)'],
     },

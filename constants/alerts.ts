@@ -11,7 +11,7 @@ export const ALERTS = {
   turnOn: 'Allow',
   turnOnLabel: 'Allow alerts',
   denied:
-    'Alerts are off because notifications are not allowed. The clock and its colours still work. Allow notifications in the device’s settings to be warned.',
+    'Alerts are off because notifications are not allowed or are silenced. The clock and its colours still work. Allow them, with sound, in the device’s settings to be warned.',
   failed:
     'Alerts are off because the device would not schedule them. The clock and its colours still work: keep it in view.',
   willAlert: 'Will alert',
@@ -21,7 +21,8 @@ export const ALERTS = {
   testHint: 'Wingclock cannot tell whether the device is muted.',
   testSent:
     'A test alert comes in 3 seconds. If you hear nothing, check the volume and the silent switch.',
-  testRefused: 'Notifications are not allowed. Allow them for Wingclock in the device’s settings.',
+  testRefused:
+    'Notifications are not allowed or are silenced. Allow them, with sound, in the device’s settings.',
   testFailed: 'The device would not schedule the alert. Reopen Wingclock and try again.',
 };
 
@@ -32,7 +33,7 @@ export const TEST_ALERT_TEXT = {
 
 /** For a lock screen: which limit, when, and which fluid. */
 export function alertText(alert: PlannedAlert, treatment: Treatment, zone: TimeZone) {
-  const time = formatClock(alert.limitAt, zone);
+  const time = formatClock(alert.fireAt, zone);
   const fluid = describeFluid(treatment);
   if (alert.basis === 'allowance') {
     return { title: `Allowance expired at ${time}`, body: `${fluid}. ${ALLOWANCE_EXPIRED_ADVICE}` };

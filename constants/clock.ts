@@ -112,6 +112,8 @@ export const START_PROBLEMS: Record<StartProblem | 'not-saved', string> = {
 export const SECOND_CLOCK = {
   title: 'A clock is already running',
   body: 'Only one can run, and only new fluid gives new time. What happened?',
+  dropsWeatherChanges:
+    'The running clock’s weather changes are not carried over. Go on only if this entry is the worst weather since the start.',
   treatedAgain: { title: 'Treated again', detail: 'Stop it and run a new clock from a new start.' },
   wrongEntry: { title: 'Wrong entry', detail: 'Stop it and run this one from the same start.' },
   weatherChanged: {

@@ -25,7 +25,7 @@ export const RARER_PRECIPITATION_OPTIONS = optionsOf<Precipitation>(
   PRECIPITATION_NAMES,
 );
 export const SNOW_INTENSITY_OPTIONS = optionsOf(INTENSITIES, INTENSITY_NAMES);
-export const PELLET_INTENSITY_OPTIONS = SNOW_INTENSITY_OPTIONS.filter(
+export const MIX_INTENSITY_OPTIONS = SNOW_INTENSITY_OPTIONS.filter(
   ({ value }) => value !== 'very_light',
 );
 export const MIX_OPTIONS = optionsOf(PELLET_MIXES, MIX_NAMES);

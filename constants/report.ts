@@ -21,7 +21,7 @@ export const REPORT = {
 };
 
 export const REPORT_PROBLEMS: Record<ReportProblem, string> = {
-  empty: 'There is no report here yet. Paste or type one.',
+  empty: 'No report came from the clipboard. Paste or type one here.',
   'too-long': 'The text is over 2,000 characters. Give one report only.',
   forecast: 'This is a TAF, a forecast. Give a METAR or SPECI.',
   several: 'There are several reports here. Give the latest one only.',

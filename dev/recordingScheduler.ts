@@ -47,6 +47,11 @@ export function createRecordingScheduler(clock: Clock): RecordingScheduler {
       return Promise.resolve();
     },
     pending: () => Promise.resolve(getPendingAlerts()),
+    dismissDelivered() {
+      deliverDueAlerts();
+      deliveredAlerts.length = 0;
+      return Promise.resolve();
+    },
     permission: () => Promise.resolve(permission),
     requestPermission: () => Promise.resolve(),
     onAlertTapped(listener) {

@@ -18,6 +18,7 @@ export function createSwitchableScheduler(
     schedule: (id, date, text) => active.schedule(id, date, text),
     cancel: (id) => active.cancel(id),
     pending: () => active.pending(),
+    dismissDelivered: () => active.dismissDelivered(),
     permission: () => active.permission(),
     requestPermission: () => active.requestPermission(),
     onAlertTapped: (listener) => realScheduler.onAlertTapped(listener),

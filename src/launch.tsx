@@ -3,7 +3,7 @@ import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { startTransition, type ReactNode } from 'react';
 import { enableScreens } from 'react-native-screens';
 import { AppProviders } from './AppProviders';
 import { createLaunchStore } from './state/launchStore';
@@ -27,5 +27,6 @@ export function launchApp(services: Services, overlay?: ReactNode): void {
     );
   }
 
-  registerRootComponent(Root);
+  // An interruptible first render lets the database open in parallel.
+  startTransition(() => registerRootComponent(Root));
 }

@@ -5,12 +5,14 @@ import type { Permission } from '@/src/state/services';
 import { advanceTime, flushUpdates, relaunchApp, renderApp } from '../support/renderApp';
 import { createTestDevice, type TestDevice } from '../support/testDevice';
 import {
+  calculateSnow,
   changeSetting,
   changeSnowIntensity,
   editStartTime,
   openTab,
   pressButton,
   renderRunningClock,
+  startClock,
   stopClock,
 } from '../support/userActions';
 
@@ -69,6 +71,34 @@ test('tapping an alert opens Clock', async () => {
   act(device.scheduler.simulateTap);
   await flushUpdates();
   expect(screen).toHavePathname('/clock');
+});
+
+test('tapping an alert hides an open sheet', async () => {
+  const device = await renderApp({ url: '/settings' });
+  await pressButton('Clear history');
+  act(device.scheduler.simulateTap);
+  await flushUpdates();
+  expect(screen.queryByText('Clear all history?', { includeHiddenElements: true })).toBeNull();
+});
+
+test('a new clock dismisses the alerts of the previous one', async () => {
+  const device = await renderRunningClock();
+  await advanceTime(device, 100 * MINUTE);
+  await stopClock();
+  await openTab('Calculator');
+  await calculateSnow();
+  expect(device.scheduler.getDeliveredAlerts()).toHaveLength(2);
+  await startClock();
+  expect(device.scheduler.getDeliveredAlerts()).toEqual([]);
+});
+
+test('failed scheduling is retried while the app stays in front', async () => {
+  const device = await createTestDevice();
+  const schedule = jest.spyOn(device.scheduler, 'schedule').mockRejectedValue(new Error('Busy'));
+  await renderRunningClock({ device });
+  schedule.mockRestore();
+  await act(() => jest.advanceTimersByTimeAsync(10 * SECOND));
+  expect(device.getPendingAlertTimes()).toEqual(['14:45', '15:35']);
 });
 
 test('"Test alert" delivers an alert', async () => {

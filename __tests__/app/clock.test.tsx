@@ -74,6 +74,12 @@ describe('device time set back', () => {
     expect(screen.getByLabelText('Amber light')).toBeVisible();
   });
 
+  test('the expiry is shown in the new device time', async () => {
+    const device = await renderRunningClock();
+    await advanceTime(device, -30 * MINUTE);
+    expect(screen.getByText('Expires 10:05')).toBeVisible();
+  });
+
   test('elapsed time does not decrease, even across a relaunch', async () => {
     const device = await renderRunningClock();
     await advanceTime(device, 20 * MINUTE);

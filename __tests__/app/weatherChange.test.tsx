@@ -3,11 +3,13 @@ import { MINUTE } from '@/src/domain/time';
 import { createPackageWithoutFluid } from '../support/fixtureSeason';
 import { advanceTime, relaunchApp } from '../support/renderApp';
 import {
+  calculateSnow,
   changeSetting,
   changeSnowIntensity,
   enterLightPellets,
   enterSnow,
   getButton,
+  getRadio,
   pressButton,
   renderRunningClock,
   selectRadio,
@@ -59,6 +61,30 @@ test('ice pellets turn the session into an allowance', async () => {
   await typeText('Rotation speed', '135');
   await pressButton('Confirm new weather');
   expect(screen.getByText('Within allowance')).toBeVisible();
+});
+
+test('does not prefill an OAT that is over 30 minutes old', async () => {
+  const device = await renderRunningClock();
+  await advanceTime(device, 31 * MINUTE);
+  await pressButton('Weather changed');
+  expect(screen.getByLabelText('OAT')).toHaveDisplayValue('');
+});
+
+test('clears the superseded weather from the Calculator', async () => {
+  await renderRunningClock();
+  await changeSnowIntensity('Moderate');
+  await pressButton('New calculation');
+  expect(getRadio('Snow')).not.toBeChecked();
+});
+
+test('"Wrong entry" warns that a weather change is dropped', async () => {
+  await renderRunningClock();
+  await changeSnowIntensity('Heavy');
+  await pressButton('New calculation');
+  await calculateSnow();
+  await pressButton('Start HOT Clock');
+  await pressButton(/^Wrong entry/);
+  expect(screen.getByText(/weather changes are not carried over/)).toBeVisible();
 });
 
 test('accepts a pasted report', async () => {

@@ -43,6 +43,7 @@ test.each<[Record<string, string>, string]>([
   [{ condition: '', metar: SNOW_REPORT, daylight: 'night' }, '25 to 45'],
   [{ authority: 'CA', condition: '', metar: SNOW_REPORT, daylight: 'night' }, 'needs-input'],
   [{ fluid: 'iv-kilfrost-abc-s-plus', condition: 'light_pellets', rotation_kt: '135' }, '50'],
+  [{ authority: 'CA', condition: 'snow', metar: SNOW_REPORT.replace('-SN', '-PL') }, 'needs-input'],
   [{ oat: '' }, 'needs-input'],
   [{ oat: '1e1', condition: '' }, 'invalid'],
   [{ fluid: 'unknown' }, 'invalid'],
@@ -78,6 +79,11 @@ test('a fluid outside the operator’s list is invalid', () => {
   expect(answerRow({}, reference).reason).toBe(
     `fluid: "iv-generic" is not on the operator's fluid list`,
   );
+});
+
+test('an empty table_type defaults to the operator’s preset', () => {
+  const operator = { ...bundledPackage.operator, presets: { tableType: 'adjusted' as const } };
+  expect(answerRow({}, { ...bundledPackage, operator }).answer).toBe('34 to 72');
 });
 
 describe('command', () => {

@@ -14,7 +14,8 @@ async function pressElement(element: ReturnType<typeof getButton>) {
 
 export const pressButton = (name: Name) => pressElement(getButton(name));
 export const selectRadio = (name: Name) => pressElement(getRadio(name));
-export const openTab = (name: Name) => pressElement(screen.getByRole('tab', { name }));
+/** On iOS, which these tests simulate, a tab has the button role. */
+export const openTab = pressButton;
 
 export async function typeText(label: Name, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);

@@ -7,7 +7,7 @@ import { useScheduledBounds } from '@/hooks/clock/useAlerts';
 import { useSettings } from '@/hooks/useSettings';
 import { isSingle, type Time } from '@/src/domain/answer';
 import type { Session } from '@/src/domain/clock/session';
-import { boundAt, type Bound } from '@/src/domain/clock/status';
+import { getDeviceTimeAt, type Bound } from '@/src/domain/clock/status';
 import { Icon } from '@/src/ui/Icon';
 import { Column, Row } from '@/src/ui/layout';
 import { Text } from '@/src/ui/Text';
@@ -20,7 +20,7 @@ export function LimitLabels({ session, limits }: { session: Session; limits: Tim
   const renderBound = (bound: Bound, align: LabelProps['align']) => (
     <Label
       name={formatMinutes(limits[bound])}
-      time={formatClock(boundAt(session, limits[bound]), timeZone)}
+      time={formatClock(getDeviceTimeAt(session, limits[bound]), timeZone)}
       hasAlert={scheduledBounds.includes(bound)}
       align={align}
     />
@@ -29,7 +29,11 @@ export function LimitLabels({ session, limits }: { session: Session; limits: Tim
   // Flexible spacers move the lower label towards its marker without overlapping its neighbors.
   return (
     <Row gap="xs" align="start">
-      <Label name={CLOCK.start} time={formatClock(session.appliedAt, timeZone)} align="start" />
+      <Label
+        name={CLOCK.start}
+        time={formatClock(getDeviceTimeAt(session, 0), timeZone)}
+        align="start"
+      />
       {!isSingle(limits) && <View style={{ flexGrow: limits.lower }} />}
       {!isSingle(limits) && renderBound('lower', 'center')}
       <View style={{ flexGrow: Math.max(1, limits.upper - limits.lower) }} />

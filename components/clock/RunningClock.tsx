@@ -3,7 +3,7 @@ import { formatClock } from '@/constants/format/times';
 import { describeWeather, marksFor, tableTypeDetail, treatmentDetails } from '@/constants/readback';
 import { LABELS } from '@/constants/terms';
 import { useKeepAwake } from '@/hooks/clock/useKeepAwake';
-import { useSessionMinute } from '@/hooks/clock/useNow';
+import { useDeviceMinute } from '@/hooks/clock/useNow';
 import { useClockActions, useLight } from '@/hooks/clock/useRunningSession';
 import { useSettings } from '@/hooks/useSettings';
 import {
@@ -12,6 +12,8 @@ import {
   weatherChanges,
   type Session,
 } from '@/src/domain/clock/session';
+import { getDeviceTimeAt } from '@/src/domain/clock/status';
+import { Deferred } from '@/src/ui/Deferred';
 import { DetailList } from '@/src/ui/DetailList';
 import { Hint } from '@/src/ui/Hint';
 import { Column } from '@/src/ui/layout';
@@ -41,7 +43,9 @@ export function RunningClock({ session }: { session: Session }) {
       </Column>
       {limits.kind === 'time' && <AlertStatus limits={limits} />}
       <MarkList marks={marksFor(session.provenance, latestCalculation(session).outcome)} />
-      <ClockDetails session={session} />
+      <Deferred>
+        <ClockDetails session={session} />
+      </Deferred>
       {weatherChanges(session).length > 0 && <Hint message={CLOCK.shortestTimeApplies} />}
     </>
   );
@@ -50,9 +54,12 @@ export function RunningClock({ session }: { session: Session }) {
 function ClockDetails({ session }: { session: Session }) {
   const { timeZone, tempUnit } = useSettings();
   const { saveFlight } = useClockActions();
-  const now = useSessionMinute();
+  const now = useDeviceMinute();
   const { treatment, weather } = latestCalculation(session);
-  const startDetail = { label: CLOCK.start, value: formatClock(session.appliedAt, timeZone) };
+  const startDetail = {
+    label: CLOCK.start,
+    value: formatClock(getDeviceTimeAt(session, 0), timeZone),
+  };
   const details = [
     // With limits, the start time is shown under the progress bar.
     ...(limitsOf(session).kind === 'time' ? [] : [startDetail]),

@@ -1,6 +1,7 @@
 import { CLOCK, SECOND_CLOCK, START } from '@/constants/clock';
 import { useStartClock } from '@/hooks/clock/useStartClock';
 import type { Calculation } from '@/src/domain/calculation';
+import { weatherChanges } from '@/src/domain/clock/session';
 import { Button } from '@/src/ui/Button';
 import { ListCard } from '@/src/ui/Card';
 import { ListItem } from '@/src/ui/ListItem';
@@ -22,6 +23,8 @@ export function StartClockSheet({ calculation, onClose }: StartClockSheetProps) 
     openWeatherChange,
     startClock,
   } = useStartClock(calculation, onClose);
+  const dropsWeatherChanges =
+    correctedSession !== null && weatherChanges(correctedSession).length > 0;
   const reasons = [
     { ...SECOND_CLOCK.treatedAgain, onPress: () => setReplacement('treated-again') },
     { ...SECOND_CLOCK.wrongEntry, onPress: () => setReplacement('wrong-entry') },
@@ -50,6 +53,7 @@ export function StartClockSheet({ calculation, onClose }: StartClockSheetProps) 
           treatment={calculation.treatment}
           editedSession={correctedSession}
           submitLabel={START.confirm}
+          warning={dropsWeatherChanges ? SECOND_CLOCK.dropsWeatherChanges : undefined}
           onSubmit={startClock}
           onCancel={onClose}
         />

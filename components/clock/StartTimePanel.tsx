@@ -20,6 +20,7 @@ interface StartTimePanelProps {
   treatment: Treatment;
   editedSession: Session | null;
   submitLabel: string;
+  warning?: string;
   onSubmit: SubmitStartTime;
   onCancel: () => void;
 }
@@ -28,6 +29,7 @@ export function StartTimePanel({
   treatment,
   editedSession,
   submitLabel,
+  warning,
   onSubmit,
   onCancel,
 }: StartTimePanelProps) {
@@ -47,6 +49,7 @@ export function StartTimePanel({
       <Text variant="caption" color="muted">
         {START.hint}
       </Text>
+      {warning && <Notice message={warning} />}
       {/* Above the field: the sheet grows upwards, so the step buttons do not move. */}
       {field.gainedMinutes > 0 && <Notice announce message={START.gain(field.gainedMinutes)} />}
       <Column>

@@ -2,7 +2,7 @@ import { CLOCK, stateAdvice, stateName } from '@/constants/clock';
 import { formatClock } from '@/constants/format/times';
 import { useSettings } from '@/hooks/useSettings';
 import { limitsOf, type Session } from '@/src/domain/clock/session';
-import { boundAt, type Light } from '@/src/domain/clock/status';
+import { getDeviceTimeAt, type Light } from '@/src/domain/clock/status';
 import type { TimeZone } from '@/src/domain/time';
 import { Card } from '@/src/ui/Card';
 import { Column, Row } from '@/src/ui/layout';
@@ -13,8 +13,9 @@ import { TrafficLight } from './TrafficLight';
 function formatDeadline(session: Session, light: Light, zone: TimeZone): string | null {
   const limits = limitsOf(session);
   if (limits.kind !== 'time') return null;
-  if (light === 'green') return CLOCK.until(formatClock(boundAt(session, limits.lower), zone));
-  const expiry = formatClock(boundAt(session, limits.upper), zone);
+  if (light === 'green')
+    return CLOCK.until(formatClock(getDeviceTimeAt(session, limits.lower), zone));
+  const expiry = formatClock(getDeviceTimeAt(session, limits.upper), zone);
   return light === 'amber' ? CLOCK.expires(expiry) : CLOCK.expired(expiry);
 }
 

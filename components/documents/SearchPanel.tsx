@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { SEARCH, VIEWER } from '@/constants/documents';
 import { useSearchIndex } from '@/hooks/documents/useSearchIndex';
@@ -29,8 +29,7 @@ function formatHitCount(query: string, hitCount: number): string {
 export function SearchPanel({ documentId, initialQuery, onSelectHit }: SearchPanelProps) {
   const styles = useStyles();
   const { status, pages } = useSearchIndex(documentId);
-  const [text, setText] = useState(initialQuery);
-  const query = useDeferredValue(text);
+  const [query, setQuery] = useState(initialQuery);
   const hitPages = searchPages(pages, query);
   return (
     <View style={styles.panel}>
@@ -43,18 +42,20 @@ export function SearchPanel({ documentId, initialQuery, onSelectHit }: SearchPan
             autoCapitalize="none"
             enterKeyHint="search"
             maxLength={100}
-            value={text}
-            onChangeText={setText}
+            value={query}
+            onChangeText={setQuery}
           />
         )}
         <Text role="status" variant="caption" color="muted">
           {status === 'ready' ? formatHitCount(query, hitPages.length) : INDEX_MESSAGES[status]}
         </Text>
       </View>
+      {/* The key restarts the list, so that a keystroke renders only the first few hits. */}
       <List
+        key={query}
         data={hitPages}
-        initialNumToRender={5}
-        keyExtractor={(_page, index) => String(index)}
+        initialNumToRender={4}
+        keyExtractor={String}
         renderItem={({ item: page }) => (
           <HitRow hit={hitOn(pages, page, query)} onPress={() => onSelectHit(page, query)} />
         )}

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { describeReading, openReasonText, REPORT } from '@/constants/report';
 import { useDeviceMinute } from '@/hooks/clock/useNow';
 import type { FormController } from '@/hooks/form/formController';
-import { clearOat, clearSky, oatOf } from '@/src/domain/form/weatherEdits';
+import { clearWeather, oatOf } from '@/src/domain/form/weatherEdits';
 import { propose } from '@/src/domain/metar/propose';
 import { reportAge, type Report } from '@/src/domain/metar/report';
 import { Card } from '@/src/ui/Card';
@@ -24,8 +24,7 @@ export function ReportCard({ report, controller, onEdit }: ReportCardProps) {
   const now = useDeviceMinute();
   const oat = oatOf(form).value;
   const openReason = propose(report, oat, dataSet.snowVisibility).open;
-  const removeReport = () =>
-    editForm((current) => ({ ...clearSky(clearOat(current)), loutText: current.loutText }));
+  const removeReport = () => editForm(clearWeather);
   return (
     <Card>
       <View style={styles.header}>

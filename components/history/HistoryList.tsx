@@ -37,7 +37,7 @@ export function HistoryList({ sessions, onEndReached, onDelete }: HistoryListPro
     <>
       <List
         data={sessions}
-        initialNumToRender={6}
+        initialNumToRender={4}
         renderItem={renderItem}
         onEndReached={onEndReached}
       />

@@ -9,6 +9,7 @@ import { useSettings } from '@/hooks/useSettings';
 import { allowsClock } from '@/src/domain/answer';
 import type { Calculation } from '@/src/domain/calculation';
 import { Button } from '@/src/ui/Button';
+import { Deferred } from '@/src/ui/Deferred';
 import { DetailList } from '@/src/ui/DetailList';
 import { StartClockSheet } from '../clock/StartClockSheet';
 import { MarkList } from '../shell/MarkList';
@@ -43,15 +44,17 @@ export function ResultView({ calculation }: { calculation: Calculation }) {
       <OutcomeCard outcome={outcome} />
       <MarkList marks={marksFor({ ...edition, seasonEnded: hasEnded }, outcome)} />
       <WindNotice calculation={calculation} />
-      <DetailList details={calculationDetails(calculation)} />
-      {outcome.kind === 'time' && <SnowOutlook calculation={calculation} />}
-      <ResultNotes calculation={calculation} />
-      {!canStartClock && (
-        <Button
-          label={RESULT.usableFluids(formatTemperature(weather.oat, tempUnit))}
-          onPress={() => router.navigate('/compare')}
-        />
-      )}
+      <Deferred>
+        <DetailList details={calculationDetails(calculation)} />
+        {outcome.kind === 'time' && <SnowOutlook calculation={calculation} />}
+        <ResultNotes calculation={calculation} />
+        {!canStartClock && (
+          <Button
+            label={RESULT.usableFluids(formatTemperature(weather.oat, tempUnit))}
+            onPress={() => router.navigate('/compare')}
+          />
+        )}
+      </Deferred>
       {isStartSheetOpen && canStartClock && (
         <StartClockSheet calculation={calculation} onClose={() => setIsStartSheetOpen(false)} />
       )}

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import type { Calculation } from '@/src/domain/calculation';
 import { createProvenance } from '@/src/domain/clock/provenance';
 import type { Replacement } from '@/src/state/clockStore';
-import { openTab } from '../navigation';
 import { useApp } from '../useApp';
 import { useDataSet } from '../useSettings';
 import type { SubmitStartTime } from './useStartTimeField';
@@ -29,7 +28,7 @@ export function useStartClock(calculation: Calculation, onClose: () => void) {
     }
     if (failure === null) {
       onClose();
-      openTab('/clock');
+      router.navigate('/clock');
     }
     return failure;
   };

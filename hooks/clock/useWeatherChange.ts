@@ -11,6 +11,7 @@ import {
   getSessionDataSet,
 } from '@/src/domain/clock/weatherChange';
 import { needsSignCheck } from '@/src/domain/form/calculate';
+import { clearWeather } from '@/src/domain/form/weatherEdits';
 import { useFieldErrors, type FormController } from '../form/formController';
 import { useCalculatorForm } from '../form/useCalculatorForm';
 import { openTab } from '../navigation';
@@ -20,12 +21,15 @@ import { useNonReentrantAction } from '../useNonReentrantAction';
 export function useWeatherChange(session: Session) {
   const { clock, reference } = useApp();
   const { source } = useLocalSearchParams<{ source?: string }>();
-  const calculatorForm = useCalculatorForm().form;
+  const { form: calculatorForm, editForm: editCalculatorForm } = useCalculatorForm();
   const { treatment } = latestCalculation(session);
   const dataSet = getSessionDataSet(reference, session);
 
   const [form, editForm] = useState(() => {
-    const initialForm = source === 'calculator' ? calculatorForm : createFormFromSession(session);
+    const initialForm =
+      source === 'calculator'
+        ? calculatorForm
+        : createFormFromSession(session, clock.getState().time);
     return applyTreatment(initialForm, treatment, calculatorForm.choice.rotationText);
   });
   const { value, problems } = calculateWeatherChange(dataSet, treatment, form);
@@ -41,7 +45,10 @@ export function useWeatherChange(session: Session) {
   const confirmChange = useNonReentrantAction(async () => {
     if (!validateFields(problems) || !calculation) return;
     const isSaved = await clock.getState().changeWeather(calculation, reference.version);
-    if (isSaved) openTab('/clock');
+    if (!isSaved) return;
+    // The Calculator's weather is now known to be out of date.
+    editCalculatorForm(clearWeather);
+    openTab('/clock');
   });
 
   return {

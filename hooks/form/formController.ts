@@ -31,6 +31,8 @@ export function useFieldErrors(problems: Problems | null) {
 
   /** Flags the fields in `submittedProblems`, and returns true if there are none. */
   function validateFields(submittedProblems: Problems | null): boolean {
+    // Skips a re-render of the whole form on the usual, valid submit.
+    if (submittedProblems === null && flaggedInputs.length === 0) return true;
     setFlaggedInputs(Object.keys(submittedProblems ?? {}) as Input[]);
     setSubmitCount(submitCount + 1);
     return submittedProblems === null;

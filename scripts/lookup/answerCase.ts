@@ -43,6 +43,7 @@ function settleCondition(
     {
       ...proposed,
       precipitation: condition ?? proposed.precipitation,
+      intensity: condition ? null : proposed.intensity,
       byVisibility: true,
       visibility: given.visibility ?? proposed.visibility,
       daylight: given.daylight,

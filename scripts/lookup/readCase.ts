@@ -90,7 +90,8 @@ export function caseReader(reference: Reference) {
       return value;
     }
 
-    const set = findSet(reference, named('authority', authority) ?? undefined) ?? sets[0];
+    const set =
+      findSet(reference, named('authority', authority) ?? operator.presets.authorityId) ?? sets[0];
     const fluid = named('fluid', fluidChoices.get(set));
     const dilution = named('dilution', DILUTION);
     const variant = named('variant', VARIANT);
@@ -107,7 +108,7 @@ export function caseReader(reference: Reference) {
       dilution,
       variant,
       report,
-      tableType: named('table_type', TABLE_TYPE) ?? 'standard',
+      tableType: named('table_type', TABLE_TYPE) ?? operator.presets.tableType ?? 'standard',
       oat: number('oat', 'oat', parseOat(cells('oat'), unit)),
       lout: number('lout_c', 'lout', parseLout(cells('lout_c'))),
       rotationKt: number('rotation_kt', 'rotation', parseRotation(cells('rotation_kt'))),

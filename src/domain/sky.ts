@@ -38,7 +38,7 @@ export type PelletMix = (typeof PELLET_MIXES)[number];
 export interface Sky {
   precipitation: Precipitation | null;
   mix: PelletMix | null;
-  /** Picked by the crew or, for pellets, reported. */
+  /** Of the heaviest precipitation. Selected by the crew or, for pellets and mixes, reported. */
   intensity: Intensity | null;
   byVisibility: boolean;
   visibility: Visibility | null;
@@ -84,8 +84,10 @@ export function skyQuestions(sky: Sky, table: VisibilityTable | null) {
   const visibility = snowFalls(sky) && sky.byVisibility && table !== null;
   // Without a visibility table, reported snow is the crew's to judge whatever it is mixed with.
   const unjudgedSnow = sky.precipitation === 'other' && sky.reportedSnow !== null && !table;
+  // Visibility measures only the snow; the rain or drizzle mixed with it may be heavier.
+  const hasLiquid = sky.precipitation === 'snow_rain' || sky.precipitation === 'snow_drizzle';
   return {
-    intensity: pellets || unjudgedSnow || (snowFalls(sky) && !visibility),
+    intensity: pellets || hasLiquid || unjudgedSnow || (snowFalls(sky) && !visibility),
     mix: pellets,
     visibility,
     daylight: visibility,
@@ -109,7 +111,8 @@ export function settleSky(
   const visibilityCheck = asked.visibility ? checkVisibility(sky, oat, table) : null;
   const intensity = heaviest([
     asked.intensity ? sky.intensity : null,
-    ...(visibilityCheck ? [visibilityCheck.intensity, sky.reportedSnow] : []),
+    visibilityCheck?.intensity ?? null,
+    snowFalls(sky) ? sky.reportedSnow : null,
   ]);
   const falling = { precipitation, mix: asked.mix ? sky.mix : null, intensity };
   return { kind: 'settled', ...falling, condition: conditionOf(falling), visibilityCheck };

@@ -1,6 +1,7 @@
 import type { BundledData, Clock, PdfViewProps, Services } from '@/src/state/services';
 import { openDatabase } from './database/openDatabase';
 import { device } from './device/device';
+import { reloadOnTimeZoneChange } from './device/timeZoneWatcher';
 import { PdfView } from './pdf/PdfView';
 import type { PdfAsset } from './pdf/pdfAsset';
 import { createScheduler } from './scheduler/createScheduler';
@@ -13,6 +14,8 @@ interface PlatformOptions {
 }
 
 export function createPlatformServices({ clock, data, pdfAssets }: PlatformOptions): Services {
+  reloadOnTimeZoneChange();
+
   function BundledPdfView(props: PdfViewProps) {
     return <PdfView {...props} asset={pdfAssets[props.info.file]} />;
   }

@@ -5,7 +5,7 @@ import { createSerialQueue } from '@/src/db/serial';
 import { planAlerts } from '@/src/domain/clock/alertPlan';
 import { SECOND } from '@/src/domain/time';
 import type { ClockStore } from './clockStore';
-import { matchAlerts, TEST_ALERT_ID, type WantedAlert } from './matchAlerts';
+import { matchAlerts, TEST_ALERT_ID, type ExpectedAlert } from './matchAlerts';
 import type { Permission, Services } from './services';
 import type { SettingsStore } from './settingsStore';
 import type { Storage } from './storage';
@@ -34,7 +34,7 @@ export function createAlertsStore(
 ) {
   const enqueue = createSerialQueue();
 
-  function wantedAlerts(): WantedAlert[] {
+  function getExpectedAlerts(): ExpectedAlert[] {
     const { running } = stores.clock.getState();
     const { alertMode, timeZone } = stores.settings.getState().settings;
     if (!running) return [];
@@ -63,7 +63,9 @@ export function createAlertsStore(
       // Scheduled with or without permission: it may be granted while the app is closed.
       sync: () =>
         enqueue(async () => {
-          const delivery = await deliveryAfter(await matchAlerts(scheduler, clock, wantedAlerts()));
+          const delivery = await deliveryAfter(
+            await matchAlerts(scheduler, clock, getExpectedAlerts()),
+          );
           set({ delivery });
           // If alerts are lost again, that is news again.
           if (delivery === 'granted') setBannerSeen(false);

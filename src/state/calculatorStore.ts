@@ -2,12 +2,13 @@ import { shallow } from 'zustand/shallow';
 import { createStore } from 'zustand/vanilla';
 import { savePreferences } from '@/src/db/preferences';
 import { EMPTY_FORM, type FluidChoice, type Form, type FormEdit } from '@/src/domain/form/form';
-import { clearOat, clearSky } from '@/src/domain/form/weatherEdits';
-import { MINUTE } from '@/src/domain/time';
+import {
+  clearExpiredWeather,
+  updateEntryTimes,
+  type EntryTimes,
+} from '@/src/domain/form/weatherAge';
 import type { Clock } from './services';
 import type { Storage } from './storage';
-
-const WEATHER_MAX_AGE = 30 * MINUTE;
 
 interface CalculatorState {
   form: Form;
@@ -21,10 +22,7 @@ interface CalculatorState {
 }
 
 export function createCalculatorStore(storage: Storage, clock: Clock, choice: FluidChoice) {
-  // Each ages alone, so that entering one never makes the other look fresh.
-  const enteredAt: Record<'oat' | 'sky', number | null> = { oat: null, sky: null };
-  const clearers = { oat: clearOat, sky: clearSky };
-  const parts = ['oat', 'sky'] as const;
+  let entryTimes: EntryTimes = {};
 
   return createStore<CalculatorState>((set, get) => ({
     form: { ...EMPTY_FORM, choice },
@@ -34,26 +32,19 @@ export function createCalculatorStore(storage: Storage, clock: Clock, choice: Fl
     edit: (edit) => {
       const before = get().form;
       const form = edit(before);
-      const entered = parts.filter((part) => form[part] !== before[part]);
-      for (const part of entered) {
-        enteredAt[part] = form[part] === EMPTY_FORM[part] ? null : clock.now();
-      }
-      set({ form, weatherExpired: get().weatherExpired && entered.length === 0 });
+      entryTimes = updateEntryTimes(entryTimes, before, form, clock.now());
+      const isWeatherUnchanged = form.oat === before.oat && form.sky === before.sky;
+      set({ form, weatherExpired: get().weatherExpired && isWeatherUnchanged });
       if (!shallow(form.choice, before.choice)) {
         void storage.save((sql) => savePreferences(sql, { fluidChoice: form.choice }));
       }
     },
 
     dropStaleWeather: () => {
-      for (const part of parts) {
-        const at = enteredAt[part];
-        const age = at === null ? 0 : clock.now() - at;
-        // A negative age means that the device's time went back, and the true age is unknown.
-        if (age > WEATHER_MAX_AGE || age < -MINUTE) {
-          get().edit(clearers[part]);
-          set({ weatherExpired: true });
-        }
-      }
+      const form = clearExpiredWeather(get().form, entryTimes, clock.now());
+      if (form === get().form) return;
+      get().edit(() => form);
+      set({ weatherExpired: true });
     },
 
     confirmSeason: (authorityId) =>

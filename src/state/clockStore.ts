@@ -116,6 +116,7 @@ export function createClockStore(
           const session = {
             ...startSession(device.newId(), start, now),
             setBackBy: continued?.setBackBy ?? 0,
+            flightNumber: continued?.flightNumber ?? '',
           };
           savedSeenAt = now;
           return (await commit([...ended, session], storage.trySave)) ? null : 'not-saved';

@@ -1,5 +1,4 @@
 import { createStore } from 'zustand/vanilla';
-import { EXPORT_COLUMNS, exportFileName } from '@/constants/historyExport';
 import {
   deletePastSession,
   deletePastSessions,
@@ -8,15 +7,10 @@ import {
   saveSession,
 } from '@/src/db/sessions';
 import type { Flight, Session } from '@/src/domain/clock/session';
-import { toCsv } from '@/src/domain/csv';
 import type { Services } from './services';
 import type { Storage } from './storage';
 
 const PAGE_SIZE = 20;
-/** Small enough that the screen stays responsive between batches. */
-const EXPORT_BATCH = 200;
-/** Without it, Excel reads UTF-8 as its own code page. */
-const BYTE_ORDER_MARK = '\ufeff';
 
 interface HistoryState {
   status: 'loading' | 'ready' | 'failed';
@@ -85,15 +79,10 @@ export function createHistoryStore(
       clear: () => thenShow(storage.save(deletePastSessions), () => []),
 
       exportCsv: async () => {
-        const columns = Object.values(EXPORT_COLUMNS);
-        let text = BYTE_ORDER_MARK + toCsv([Object.keys(EXPORT_COLUMNS)]);
-        let batch: Session[] = [];
-        do {
-          const after = batch.at(-1);
-          batch = await storage.read((sql) => loadPastSessions(sql, EXPORT_BATCH, after));
-          text += toCsv(batch.map((session) => columns.map((cell) => cell(session) ?? '')));
-        } while (batch.length === EXPORT_BATCH);
-        await device.shareCsv(exportFileName(clock.now()), text);
+        // Loaded on demand, which keeps the CSV library out of the web entry bundle.
+        const { createHistoryCsv } = await import('./historyCsv');
+        const { fileName, text } = await createHistoryCsv(storage, clock.now());
+        await device.shareCsv(fileName, text);
       },
     };
   });

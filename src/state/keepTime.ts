@@ -1,15 +1,22 @@
 import { MINUTE, SECOND } from '@/src/domain/time';
 import type { App } from './openApp';
 
+/** Failed alert scheduling is retried once in this many one-second ticks. */
+const RETRY_INTERVAL_TICKS = 10;
+
 /** Reads the device's time on each second and on return to the foreground. Returns how to stop. */
 export function keepTime({ services, clock, alerts }: App): () => void {
   let timer: ReturnType<typeof setTimeout>;
+
+  let tickCount = 0;
 
   function onSecond() {
     // iOS counts an alert down from when it was scheduled, so a jump in time needs new ones.
     const jumped = services.clock.now() - clock.getState().deviceTime > MINUTE;
     void clock.getState().tick();
-    if (jumped) void alerts.getState().sync();
+    const isRetryDue =
+      alerts.getState().delivery === 'failed' && ++tickCount % RETRY_INTERVAL_TICKS === 0;
+    if (jumped || isRetryDue) void alerts.getState().sync();
     timer = setTimeout(onSecond, SECOND - (services.clock.now() % SECOND));
   }
 

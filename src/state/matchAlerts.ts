@@ -1,4 +1,4 @@
-import { SECOND } from '@/src/domain/time';
+import { MINUTE, SECOND } from '@/src/domain/time';
 import type { AlertScheduler, AlertText, Clock } from './services';
 
 export const TEST_ALERT_ID = 'test';
@@ -6,7 +6,10 @@ export const TEST_ALERT_ID = 'test';
 /** Too near its time to schedule again: a phone drops a date that has passed on the way. */
 const IMMINENT = 5 * SECOND;
 
-export interface WantedAlert {
+/** An alert still pending this long after its date is stale, as on iOS after a jump in time. */
+const DELIVERY_TIMEOUT = 2 * MINUTE;
+
+export interface ExpectedAlert {
   id: string;
   fireAt: number;
   text: AlertText;
@@ -16,7 +19,7 @@ export interface WantedAlert {
 export async function matchAlerts(
   scheduler: AlertScheduler,
   clock: Clock,
-  wanted: WantedAlert[],
+  expected: ExpectedAlert[],
 ): Promise<boolean> {
   const listed = await scheduler.pending().catch(() => null);
   const pending = new Map(listed?.map(({ id, date }) => [id, date.getTime()]));
@@ -24,10 +27,13 @@ export async function matchAlerts(
 
   // One whose time has come is being delivered: auto-stop must not silence a 12-hour frost alert.
   const stray = [...pending].filter(
-    ([id, at]) => at > now && id !== TEST_ALERT_ID && !wanted.some((alert) => alert.id === id),
+    ([id, at]) =>
+      (at > now || now - at > DELIVERY_TIMEOUT) &&
+      id !== TEST_ALERT_ID &&
+      !expected.some((alert) => alert.id === id),
   );
   // The rest are scheduled even if listed, since Android still lists what a force stop disarmed.
-  const due = wanted.filter(
+  const due = expected.filter(
     ({ id, fireAt }) => pending.get(id) !== fireAt || fireAt - now > IMMINENT,
   );
 

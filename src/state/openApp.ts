@@ -34,6 +34,9 @@ export async function openApp(services: Services) {
   clock.subscribe((state, before) => {
     calculator.getState().dropStaleWeather();
     if (state.running !== before.running) void alerts.getState().sync();
+    // "Holdover expired" from the previous session must not stay on the lock screen.
+    if (state.running && state.running.id !== before.running?.id)
+      void services.scheduler.dismissDelivered();
   });
   void alerts.getState().sync();
 

@@ -7,9 +7,9 @@ export function List<Item>(props: FlatListProps<Item>) {
   return (
     <FlatList
       keyboardShouldPersistTaps="handled"
-      initialNumToRender={8}
-      maxToRenderPerBatch={6}
-      windowSize={5}
+      initialNumToRender={6}
+      maxToRenderPerBatch={4}
+      windowSize={3}
       contentContainerStyle={[layoutStyles.contentColumn, styles.content]}
       {...props}
     />

@@ -8,6 +8,8 @@ import { Touchable } from './Touchable';
 
 interface RadioButtonProps<T extends string> {
   option: Option<T>;
+  /** Phone screen readers do not announce the enclosing group's name. */
+  groupLabel: string;
   checked: boolean;
   onSelect: (value: T) => void;
   style: StyleProp<ViewStyle>;
@@ -15,6 +17,7 @@ interface RadioButtonProps<T extends string> {
 
 export function RadioButton<T extends string>({
   option,
+  groupLabel,
   checked,
   onSelect,
   style,
@@ -30,6 +33,7 @@ export function RadioButton<T extends string>({
       role="radio"
       aria-checked={checked}
       aria-label={option.accessibilityLabel}
+      accessibilityHint={groupLabel}
       disabled={option.disabled}
       onPress={selectOption}
       {...(!option.disabled && getSpaceKeyProps(selectOption))}

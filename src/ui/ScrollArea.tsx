@@ -22,6 +22,7 @@ const TOP_MARGIN = 140;
 
 const ScrollAreaContext = createContext<{
   scrollToView: (view: View) => void;
+  setFocusedView: (view: View | null) => void;
   submitCount: number;
 } | null>(null);
 
@@ -36,6 +37,7 @@ export function ScrollArea({ submitCount = 0, contentStyle, children }: ScrollAr
   const contentRef = useRef<View>(null);
   const viewport = useRef({ offset: 0, height: 0 });
   const isScrollPending = useRef(false);
+  const focusedView = useRef<View | null>(null);
 
   // Effects run in document order, so the topmost of several simultaneous targets wins.
   const scrollToView = useCallback((view: View) => {
@@ -52,7 +54,13 @@ export function ScrollArea({ submitCount = 0, contentStyle, children }: ScrollAr
       });
     });
   }, []);
-  const context = useMemo(() => ({ scrollToView, submitCount }), [scrollToView, submitCount]);
+  const setFocusedView = useCallback((view: View | null) => {
+    focusedView.current = view;
+  }, []);
+  const context = useMemo(
+    () => ({ scrollToView, setFocusedView, submitCount }),
+    [scrollToView, setFocusedView, submitCount],
+  );
 
   return (
     <ScrollView
@@ -66,6 +74,8 @@ export function ScrollArea({ submitCount = 0, contentStyle, children }: ScrollAr
       }}
       onLayout={({ nativeEvent }) => {
         viewport.current.height = nativeEvent.layout.height;
+        // iOS does not scroll to the focused field when the keyboard shrinks this view.
+        if (focusedView.current) scrollToView(focusedView.current);
       }}
       contentContainerStyle={styles.grow}
     >
@@ -75,6 +85,9 @@ export function ScrollArea({ submitCount = 0, contentStyle, children }: ScrollAr
     </ScrollView>
   );
 }
+
+/** Returns a setter for the view to keep visible above the keyboard, if inside a `ScrollArea`. */
+export const useSetFocusedView = () => useContext(ScrollAreaContext)?.setFocusedView;
 
 /** Scrolls into view on mount and, with `isError`, on each later submit. */
 export function ScrollTarget({ isError, children }: PropsWithChildren<{ isError?: boolean }>) {

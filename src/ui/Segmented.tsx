@@ -33,6 +33,7 @@ export function Segmented<T extends string>({
         <RadioButton
           key={option.value}
           option={disabled ? { ...option, disabled } : option}
+          groupLabel={label}
           checked={option.value === value}
           onSelect={onChange}
           style={compact ? styles.compact : fullWidthStyle}

@@ -1,7 +1,8 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useContext, type PropsWithChildren, type ReactNode } from 'react';
 import { Keyboard, KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from './layout';
+import { ScreenFocusContext } from './screenFocus';
 import { ScrollArea } from './ScrollArea';
 import { Text } from './Text';
 import { createThemedStyles } from './theme';
@@ -42,9 +43,12 @@ export function SheetModal({ title, onClose, hasInput, children }: SheetModalPro
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { isWide } = useLayoutMetrics();
+  // A modal would otherwise cover the screen that a link or notification opens.
+  const isScreenFocused = useContext(ScreenFocusContext);
   return (
     <Modal
       aria-label={title}
+      visible={isScreenFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -1,4 +1,5 @@
-import { lazy, Suspense, useDeferredValue } from 'react';
+import { lazy, Suspense } from 'react';
+import { useIsDeferredRender } from './Deferred';
 import type { SwipeableRowProps } from './SwipeableRow';
 
 // Gesture Handler and Reanimated are 200 KB (gzip), so they stay out of the entry bundle.
@@ -6,7 +7,7 @@ const SwipeableRow = lazy(() => import('./SwipeableRow'));
 
 /** Paints the plain row first, and attaches the gesture in a deferred render. */
 export function SwipeToDelete(props: SwipeableRowProps) {
-  const hasPainted = useDeferredValue(true, false);
+  const hasPainted = useIsDeferredRender();
   if (!hasPainted) return props.children;
   return (
     <Suspense fallback={props.children}>

@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from './Icon';
 import { getSpaceKeyProps } from './spaceKey';
@@ -36,7 +36,8 @@ export function Tab({ label, icon, selected, onPress }: TabProps) {
   const color = selected ? 'accent' : 'muted';
   return (
     <Touchable
-      role="tab"
+      // iOS has no accessibility trait for "tab".
+      role={Platform.OS === 'ios' ? 'button' : 'tab'}
       aria-selected={selected}
       onPress={onPress}
       {...getSpaceKeyProps(onPress)}

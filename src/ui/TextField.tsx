@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
-import { Pressable, StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Pressable, StyleSheet, TextInput, type TextInputProps, type View } from 'react-native';
 import { useFieldStyles } from './fieldStyles';
+import { useSetFocusedView } from './ScrollArea';
 import { getFontStyle, Text } from './Text';
 import { useTheme } from './theme';
 import { DIGIT_WIDTH_EM, SIZES, SPACING, TEXT_VARIANTS, type TextVariant } from './tokens';
@@ -34,6 +35,8 @@ export function TextField({
   const fieldStyles = useFieldStyles();
   const { colors, textScale, manualTextScale } = useTheme();
   const minWidth = minCharacters * DIGIT_WIDTH_EM * getFontStyle(variant, textScale).fontSize;
+  const setFocusedView = useSetFocusedView();
+  const boxRef = useRef<View>(null);
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   // lineHeight is omitted: on iOS it misaligns the text of a single-line input.
@@ -41,6 +44,7 @@ export function TextField({
 
   return (
     <Pressable
+      ref={boxRef}
       accessible={false}
       tabIndex={-1}
       onPress={() => inputRef.current?.focus()}
@@ -60,9 +64,13 @@ export function TextField({
         maxFontSizeMultiplier={TEXT_VARIANTS[variant].maxScale}
         placeholderTextColor={colors.muted}
         {...inputProps}
-        onFocus={() => setIsFocused(true)}
+        onFocus={() => {
+          setIsFocused(true);
+          setFocusedView?.(boxRef.current);
+        }}
         onBlur={(event) => {
           setIsFocused(false);
+          setFocusedView?.(null);
           onBlur?.(event);
         }}
         style={[

@@ -28,6 +28,7 @@ export function TileGroup<T extends string>({
         <RadioButton
           key={option.value}
           option={option}
+          groupLabel={label}
           checked={option.value === value}
           onSelect={onChange}
           style={tileStyle}

@@ -105,6 +105,12 @@ describe('planAlerts', () => {
 });
 
 describe('resolveStart', () => {
+  test('takes the earlier instant of a local time that occurred twice', () => {
+    expect(resolveStart('0110', 'local', Date.parse('2026-11-01T01:15-05:00'))).toBe(
+      Date.parse('2026-11-01T01:10-04:00'),
+    );
+  });
+
   test.each([
     ['UTC midnight', '2355', 'utc', '2027-01-12T00:05Z'],
     ['local midnight', '23:55', 'local', '2027-01-12T00:05-05:00'],

@@ -81,6 +81,7 @@ test.each<[Groups, number | undefined]>([
   [{ temperature: 'M05/' }, -50],
   [{ temperature: 'M03/M04', suffix: 'RMK T10331039' }, -33],
   [{ temperature: '' }, undefined],
+  [{ temperature: 'M 02/M07' }, undefined],
 ])('%j has a temperature of %p tenths', (groups, expected) => {
   expect(parseReport(groups).temperature?.value).toBe(expected);
 });
@@ -92,6 +93,10 @@ test.each<[Groups, number | undefined]>([
   [{ visibility: '2000 0800NE' }, 2000],
   [{ suffix: 'RMK SFC VIS 3/4' }, 0.75],
   [{ visibility: '11/2SM' }, undefined],
+  [{ visibility: '3/ 4SM' }, undefined],
+  [{ visibility: '3 4SM' }, undefined],
+  [{ visibility: '1 / 2SM' }, undefined],
+  [{ suffix: 'RMK SFC VIS 3 /4' }, undefined],
 ])('%j has a visibility of %p', (groups, expected) => {
   expect(parseReport(groups).visibility?.value.distance).toBe(expected);
 });

@@ -98,6 +98,13 @@ describe('PdfView', () => {
     expect(getNativePdf().props.page).toBe(21);
   });
 
+  test('stays on the current page after a resize', async () => {
+    await renderView();
+    fireEvent(getNativePdf(), 'pageChanged', 22);
+    fireEvent(screen.root, 'layout');
+    expect(getNativePdf().props.page).toBe(22);
+  });
+
   test('zooms on the current page', async () => {
     const { ref } = await renderView();
     fireEvent(getNativePdf(), 'pageChanged', 22);

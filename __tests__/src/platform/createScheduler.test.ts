@@ -74,6 +74,23 @@ test('reports a tap that launched the app', () => {
   expect(listener).toHaveBeenCalledTimes(1);
 });
 
+test.each([
+  [{ granted: true, ios: { allowsAlert: true, allowsSound: true } }, 'granted'],
+  [{ granted: true, ios: { allowsAlert: true, allowsSound: false } }, 'denied'],
+  [{ granted: false, canAskAgain: true }, 'undetermined'],
+  [{ granted: false, canAskAgain: false }, 'denied'],
+])('the permission response %j means %s', async (response, expected) => {
+  native.getPermissionsAsync.mockResolvedValue(response as never);
+  expect(await createScheduler(Date).permission()).toBe(expected);
+});
+
+test('a declined prompt means denied even if it may be shown again', async () => {
+  native.getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true } as never);
+  const scheduler = createScheduler(Date);
+  await scheduler.requestPermission();
+  expect(await scheduler.permission()).toBe('denied');
+});
+
 describe('on Android', () => {
   beforeEach(() => {
     jest.replaceProperty(Platform, 'OS', 'android');
@@ -87,7 +104,7 @@ describe('on Android', () => {
   });
 
   test('a blocked channel counts as a denied permission', async () => {
-    native.getPermissionsAsync.mockResolvedValue({ status: 'granted' } as never);
+    native.getPermissionsAsync.mockResolvedValue({ granted: true } as never);
     native.setNotificationChannelAsync.mockResolvedValue({
       importance: Notifications.AndroidImportance.NONE,
     } as never);

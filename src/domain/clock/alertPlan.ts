@@ -1,16 +1,14 @@
 import { isSingle, type Time } from '../answer';
 import type { AlertMode } from '../settings';
 import { limitsOf, type Session } from './session';
-import { boundAt, type Bound } from './status';
+import { getDeviceTimeAt, type Bound } from './status';
 
 export interface PlannedAlert {
   /** Follows from the session and the limit, so it can be found again after any crash. */
   id: string;
   bound: Bound;
   basis: Time['basis'];
-  /** When the limit passes, by the session's time. */
-  limitAt: number;
-  /** The same instant by the device's time. */
+  /** The device time at which the limit passes. */
   fireAt: number;
 }
 
@@ -26,9 +24,8 @@ export function planAlerts(session: Session, mode: AlertMode, deviceTime: number
   if (session.stop || limits.kind !== 'time') return [];
   return alertingBounds(limits, mode)
     .map((bound) => {
-      const limitAt = boundAt(session, limits[bound]);
-      const fireAt = limitAt - session.setBackBy;
-      return { id: `${session.id}:${bound}`, bound, basis: limits.basis, limitAt, fireAt };
+      const fireAt = getDeviceTimeAt(session, limits[bound]);
+      return { id: `${session.id}:${bound}`, bound, basis: limits.basis, fireAt };
     })
     .filter(({ fireAt }) => fireAt > deviceTime);
 }

@@ -6,12 +6,14 @@ export const START_MAX_AGE = 6 * HOUR;
 export type StartProblem = 'unreadable' | 'future' | 'too-old';
 export type TakeOffProblem = 'unreadable' | 'future' | 'before-start';
 
-/** The most recent time that the digits name; one soon to come is taken as meant, to be refused. */
+/**
+ * The instant that `text` names, within 18 hours before `now` or else after it. Where the end of
+ * daylight saving repeats an hour, it is the earlier instant, which gives less time.
+ */
 export function resolveStart(text: string, zone: TimeZone, now: number): number | null {
   const minutes = parseTimeOfDay(text);
   if (minutes === null) return null;
-  const candidates = occurrences(minutes, zone, now - 18 * HOUR, now + 8 * HOUR);
-  return candidates.findLast((instant) => instant <= now) ?? candidates[0] ?? null;
+  return occurrences(minutes, zone, now - 18 * HOUR, now + 8 * HOUR)[0] ?? null;
 }
 
 /** A running clock's own start may be kept however old it is: frost times outlast the 6 hours. */

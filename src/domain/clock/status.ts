@@ -15,7 +15,9 @@ export interface ClockStatus {
   progress: number;
 }
 
-export const boundAt = (session: Session, minutes: number) => session.appliedAt + minutes * MINUTE;
+/** The device time at which `minutes` have elapsed, allowing for any set-back of the device time. */
+export const getDeviceTimeAt = (session: Session, minutes: number) =>
+  session.appliedAt + minutes * MINUTE - session.setBackBy;
 
 /** The clock at an instant of the session's own time. */
 export function statusAt(

@@ -4,9 +4,10 @@ import { findFluid, type DataSet } from '../dataSet';
 import { calculate, readWeather, type Checked } from '../form/calculate';
 import { variantChoice } from '../form/fluidEdits';
 import { EMPTY_FORM, type Form } from '../form/form';
+import { WEATHER_MAX_AGE } from '../form/weatherAge';
 import { EMPTY_SKY } from '../sky';
 import { typedTemperature } from '../temperature';
-import { latestCalculation, type Session } from './session';
+import { latestCalculation, weatherChanges, type Session } from './session';
 
 /** The data set of the session's authority, or one with no fluids if that authority was removed. */
 export function getSessionDataSet(reference: Reference, session: Session): DataSet {
@@ -19,12 +20,13 @@ export function getSessionDataSet(reference: Reference, session: Session): DataS
   );
 }
 
-/** A form with the session's OAT and precipitation. The intensity must be entered again. */
-export function createFormFromSession(session: Session): Form {
+/** A form with the session's precipitation and, unless it has expired, its OAT. */
+export function createFormFromSession(session: Session, now: number): Form {
+  const age = now - (weatherChanges(session).at(-1)?.at ?? session.createdAt);
   const { oat, precipitation } = latestCalculation(session).weather;
   return {
     ...EMPTY_FORM,
-    oat: { text: typedTemperature(oat, 'C'), unit: 'C' },
+    oat: { text: age > WEATHER_MAX_AGE ? '' : typedTemperature(oat, 'C'), unit: 'C' },
     sky: { ...EMPTY_SKY, precipitation },
   };
 }

@@ -1,3 +1,4 @@
+import { heaviest } from '../conditions';
 import type { DataSet } from '../dataSet';
 import { propose } from '../metar/propose';
 import type { Report } from '../metar/report';
@@ -13,7 +14,10 @@ export function enterOat(form: Form, set: DataSet, oat: Form['oat']): Form {
   const { sky } = propose(form.report, oatOf({ oat }).value, set.snowVisibility);
   if (sky.precipitation === form.sky.precipitation) return { ...form, oat };
   const { visibility, daylight } = form.sky;
-  return { ...form, oat, sky: { ...sky, visibility, daylight } };
+  // Keeps the crew's corrections to the previous proposal.
+  const intensity = heaviest([sky.intensity, form.sky.intensity]);
+  const mix = form.sky.mix ?? sky.mix;
+  return { ...form, oat, sky: { ...sky, visibility, daylight, intensity, mix } };
 }
 
 export const editSky = (form: Form, change: Partial<Sky>): Form => ({
@@ -55,4 +59,10 @@ export const clearSky = (form: Form): Form => ({
   sky: EMPTY_FORM.sky,
   report: null,
   followsReport: false,
+});
+
+/** Clears the OAT, sky and report, and keeps the entered LOUT. */
+export const clearWeather = (form: Form): Form => ({
+  ...clearSky(clearOat(form)),
+  loutText: form.loutText,
 });

@@ -1,5 +1,5 @@
 import { heaviest, type Intensity } from '../conditions';
-import { EMPTY_SKY, snowFalls, type PelletMix, type Precipitation, type Sky } from '../sky';
+import { EMPTY_SKY, skyQuestions, type PelletMix, type Precipitation, type Sky } from '../sky';
 import type { Tenths } from '../temperature';
 import type { VisibilityTable } from '../visibility';
 import type { Report } from './report';
@@ -65,8 +65,9 @@ export function propose(
     // A reported "light" leaves the visibility table free to say very light.
     reportedSnow: falls.has('SN') ? (intensity === 'light' ? 'very_light' : intensity) : null,
   };
+  // Without a visibility table, the intensity of anything that includes snow is left to the crew.
   const reportGivesIntensity =
-    sky.precipitation === 'pellets' && (table !== null || !snowFalls(sky));
+    skyQuestions(sky, table).intensity && (table !== null || !falls.has('SN'));
   return {
     sky: reportGivesIntensity ? { ...sky, intensity } : sky,
     open: 'open' in verdict ? verdict.open : null,

@@ -26,8 +26,9 @@ const HEADING =
 const ANY_HEADING = /(?:^|[ =])(?!NEXT)[A-Z][A-Z\d]{3} \d{6}Z/g;
 const FORECAST = /(?:^|[ =])TAF | \d{6}Z \d{4}\/\d{4}/;
 const TREND = /(?:^| )(?:TEMPO|BECMG|NOSIG|INTER|PROB\d\d|FM\d{4})(?: |$)/;
-// A visibility such as `1 1/2SM` is one group with a space in it.
-const GROUP = /[MP]?\d{1,2} \d{1,2}\/\d{1,2}SM(?!\S)|\S+/g;
+// A numeric fragment joins the number after it. `1 1/2SM` is then one group, and `3/ 4SM` and
+// `M 02/M07` are unknown groups instead of 4 SM and +2 °C.
+const GROUP = /(?:(?:[-MP/]|[MP]?\d{1,2}\/?) )+\d\S*|\S+/g;
 
 const refuse = (problem: ReportProblem): ReportResult => ({ report: null, problem });
 
@@ -76,7 +77,8 @@ function firstReading<T>(groups: string[], read: (group: string) => T | null): R
 
 /** An unreadable one leaves the visibility to the crew, since the body's is then the tower's. */
 function surfaceVisibility(remarks: string): Reading<Visibility> | null {
-  const [group, distance = ''] = /SFC VIS (\d \d+\/\d{1,2}(?!\d)\S*|\S+)/.exec(remarks) ?? [];
+  const [group, distance = ''] =
+    /SFC VIS (\d \d+\/\d{1,2}(?!\d)\S*|\d+ \/\S*|\S+)/.exec(remarks) ?? [];
   const value =
     readVisibility(distance) ?? (/^\d{3}/.test(distance) ? null : parseVisibility(`${distance}SM`));
   return group && value ? { value, group } : null;

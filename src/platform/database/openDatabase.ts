@@ -1,12 +1,16 @@
-import { openDatabaseAsync } from 'expo-sqlite';
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import type { Sql } from '@/src/db/database';
 import { acquireDatabaseLock } from './databaseLock';
 
 const DATABASE_NAME = 'wingclock.db';
 
+// Reused by a retried launch: on Android, collecting a second handle closes the shared connection.
+let cachedConnection: SQLiteDatabase | undefined;
+
 export async function openDatabase(): Promise<Sql> {
   await acquireDatabaseLock(DATABASE_NAME);
-  const connection = await openDatabaseAsync(DATABASE_NAME);
+  cachedConnection ??= await openDatabaseAsync(DATABASE_NAME);
+  const connection = cachedConnection;
   return {
     exec: (statements) => connection.execAsync(statements),
     run: async (statement, values) => {

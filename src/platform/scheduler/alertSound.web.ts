@@ -1,6 +1,9 @@
 const TONE_FREQUENCIES_HZ = [880, 660, 880, 660, 880, 660, 880, 660];
 const TONE_SECONDS = 0.25;
 
+/** Opening the audio device blocks the page, so it follows the tap's paint, inside its activation window. */
+const UNLOCK_DELAY_MS = 500;
+
 let audioContext: AudioContext | undefined;
 
 function resumeAudioContext(): AudioContext {
@@ -11,7 +14,7 @@ function resumeAudioContext(): AudioContext {
 
 /** Browsers allow audio only once a user gesture has resumed the audio context. */
 export function unlockAudio(): void {
-  resumeAudioContext();
+  setTimeout(resumeAudioContext, UNLOCK_DELAY_MS);
 }
 
 export function playAlertSound(): void {

@@ -18,11 +18,16 @@ async function ensureChannel() {
   });
 }
 
-async function getPermission(): Promise<Permission> {
+async function getPermission(hasPrompted: boolean): Promise<Permission> {
   const channel = await ensureChannel();
-  // Android users can block one channel while the app-level permission stays granted.
-  if (channel?.importance === Notifications.AndroidImportance.NONE) return 'denied';
-  return (await Notifications.getPermissionsAsync()).status;
+  const { granted, canAskAgain, ios } = await Notifications.getPermissionsAsync();
+  // `status` is not used: Android 13 reports "denied" before the first prompt.
+  if (!granted) return canAskAgain && !hasPrompted ? 'undetermined' : 'denied';
+
+  // The user can silence the channel, banners or sound while the permission stays granted.
+  const isChannelSilent = channel && channel.importance < Notifications.AndroidImportance.DEFAULT;
+  const isSilent = isChannelSilent || ios?.allowsAlert === false || ios?.allowsSound === false;
+  return isSilent ? 'denied' : 'granted';
 }
 
 function onAlertTapped(listener: () => void): () => void {
@@ -49,9 +54,12 @@ export function createScheduler(_clock: Clock): AlertScheduler {
       }),
   });
 
+  let hasPrompted = false;
+
   return {
     needsAppOpen: false,
-    permission: getPermission,
+    permission: () => getPermission(hasPrompted),
+    dismissDelivered: Notifications.dismissAllNotificationsAsync,
     onAlertTapped,
     cancel: Notifications.cancelScheduledNotificationAsync,
 
@@ -87,6 +95,7 @@ export function createScheduler(_clock: Clock): AlertScheduler {
       // Android 13 shows the prompt only once a channel exists.
       await ensureChannel();
       await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
+      hasPrompted = true;
     },
   };
 }

@@ -83,6 +83,12 @@ export function createScheduler(clock: Clock): AlertScheduler {
 
     pending: () => Promise.resolve([...pendingAlerts].map(([id, { date }]) => ({ id, date }))),
 
+    async dismissDelivered() {
+      const registration = await navigator.serviceWorker?.getRegistration();
+      if (!registration || !hasNotificationApi()) return;
+      for (const notification of await registration.getNotifications()) notification.close();
+    },
+
     permission: () => Promise.resolve(getPermission()),
 
     async requestPermission() {
