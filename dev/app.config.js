@@ -1,8 +1,4 @@
 const appConfig = require('../app.config');
 
 // Asset paths are relative to the project, which here is dev/.
-module.exports = {
-  ...appConfig,
-  icon: '../assets/images/icon.png',
-  web: { ...appConfig.web, favicon: '../public/icon-192.png' },
-};
+module.exports = { ...appConfig, icon: '../assets/images/icon.png' };

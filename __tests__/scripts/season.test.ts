@@ -104,6 +104,12 @@ test('files saved by a spreadsheet load like the originals', () => {
   expect(loadEditedSeason(files)).toEqual(usSet);
 });
 
+test('whole numbers saved with a decimal point load like the originals', () => {
+  expect(loadEditedSeason(FIXTURE_FILES, ['tables.csv', /\b\d\b/g, '$&.0'])).toEqual(
+    loadEditedSeason(FIXTURE_FILES),
+  );
+});
+
 describe('differences', () => {
   const describeEdits = (...edits: Edit[]) =>
     plainText(

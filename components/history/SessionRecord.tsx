@@ -8,6 +8,7 @@ import type { SaveFlight } from '@/hooks/history/useFlightForm';
 import { useSettings } from '@/hooks/useSettings';
 import type { Session } from '@/src/domain/clock/session';
 import { Card } from '@/src/ui/Card';
+import { Deferred } from '@/src/ui/Deferred';
 import { DetailList } from '@/src/ui/DetailList';
 import { Column, Row } from '@/src/ui/layout';
 import { Notice } from '@/src/ui/Notice';
@@ -61,24 +62,26 @@ export function SessionRecord({
         <FlightRow session={session} saveFlight={saveFlight} />
       </DetailList>
 
-      <CalculationRecord
-        title={SESSION.firstAnswer}
-        calculation={session.calculation}
-        authorityId={provenance.authorityId}
-        dataVersion={provenance.dataVersion}
-      />
-      {session.changes.map((change, index) => (
-        <ChangeRecord key={index} change={change} authorityId={provenance.authorityId} />
-      ))}
+      <Deferred>
+        <CalculationRecord
+          title={SESSION.firstAnswer}
+          calculation={session.calculation}
+          authorityId={provenance.authorityId}
+          dataVersion={provenance.dataVersion}
+        />
+        {session.changes.map((change, index) => (
+          <ChangeRecord key={index} change={change} authorityId={provenance.authorityId} />
+        ))}
 
-      <SectionHeader title={SESSION.data} />
-      <DetailList
-        details={[
-          { label: SETTINGS.authority, value: authorityName(provenance) },
-          { label: SETTINGS.season, value: provenance.season },
-          { label: SESSION.dataVersion, value: provenance.dataVersion },
-        ]}
-      />
+        <SectionHeader title={SESSION.data} />
+        <DetailList
+          details={[
+            { label: SETTINGS.authority, value: authorityName(provenance) },
+            { label: SETTINGS.season, value: provenance.season },
+            { label: SESSION.dataVersion, value: provenance.dataVersion },
+          ]}
+        />
+      </Deferred>
     </>
   );
 }

@@ -46,7 +46,7 @@ export function useWeatherChange(session: Session) {
     if (!validateFields(problems) || !calculation) return;
     const isSaved = await clock.getState().changeWeather(calculation, reference.version);
     if (!isSaved) return;
-    // The Calculator's weather is now known to be out of date.
+    // The Calculator's weather is superseded by this change.
     editCalculatorForm(clearWeather);
     openTab('/clock');
   });

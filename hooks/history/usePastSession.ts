@@ -8,9 +8,14 @@ type SessionQuery =
 
 export function usePastSession(id: string) {
   const { history } = useApp();
-  const [query, setQuery] = useState<SessionQuery>({ status: 'loading' });
+  const [query, setQuery] = useState<SessionQuery>(() => {
+    const session = history.getState().sessions.find((candidate) => candidate.id === id);
+    return session ? { status: 'ready', session } : { status: 'loading' };
+  });
+  const loadedId = query.status === 'ready' ? query.session.id : null;
 
   useEffect(() => {
+    if (loadedId === id) return;
     history
       .getState()
       .find(id)
@@ -18,7 +23,7 @@ export function usePastSession(id: string) {
         (session) => setQuery(session ? { status: 'ready', session } : { status: 'missing' }),
         () => setQuery({ status: 'failed' }),
       );
-  }, [history, id]);
+  }, [history, id, loadedId]);
 
   async function saveFlight(flight: Flight): Promise<boolean> {
     if (query.status !== 'ready') return false;

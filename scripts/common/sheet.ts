@@ -23,7 +23,8 @@ const simplify = (text: string) => text.toLowerCase().replace(/[\s_\-–"'’°]
 /** Finds which of the names a cell means, whatever its case, spaces and dashes. */
 export function nameFinder<T extends string>(names: readonly T[]) {
   const bySimpleName = new Map(names.map((name) => [simplify(name), name]));
-  return (text: string) => bySimpleName.get(simplify(text));
+  const byExactName = new Map<string, T>(names.map((name) => [name, name]));
+  return (text: string) => byExactName.get(text) ?? bySimpleName.get(simplify(text));
 }
 
 /** Reads a CSV file as spreadsheets save it. Empty rows and any title above the header are left out. */

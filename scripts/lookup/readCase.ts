@@ -1,6 +1,5 @@
 import { allowedRange } from '@/constants/calculator';
 import { REPORT_PROBLEMS } from '@/constants/report';
-import type { Input } from '@/src/domain/answer';
 import { CONDITIONS } from '@/src/domain/conditions';
 import { findSet, type Reference } from '@/src/domain/dataPackage';
 import { variantsOf, type DataSet, type Fluid } from '@/src/domain/dataSet';
@@ -8,7 +7,7 @@ import type { Typed } from '@/src/domain/decimal';
 import { DILUTIONS, parseRotation, VARIANTS } from '@/src/domain/fluids';
 import { readReport } from '@/src/domain/metar/read';
 import { TABLE_TYPES } from '@/src/domain/tables';
-import { parseLout, parseOat, TEMP_UNITS } from '@/src/domain/temperature';
+import { parseLout, parseOat, TEMP_UNITS, type TempUnit } from '@/src/domain/temperature';
 import { DAYLIGHTS, parseVisibility } from '@/src/domain/visibility';
 import { nameFinder } from '../common/sheet';
 
@@ -61,6 +60,43 @@ function fluidChoice({ fluids }: DataSet, limited: boolean) {
   };
 }
 
+interface CaseRow {
+  cells: CaseCells;
+  faults: string[];
+}
+
+const NUMERIC_INPUTS = { oat: 'oat', lout_c: 'lout', rotation_kt: 'rotation' } as const;
+
+function addFault({ cells, faults }: CaseRow, column: CaseColumn, reason: string): void {
+  faults.push(`${column}: "${cells(column)}" ${reason}`);
+}
+
+function readChoice<T>(
+  row: CaseRow,
+  column: CaseColumn,
+  options?: { find: (text: string) => T | null | undefined; expected: string },
+): T | null {
+  const text = row.cells(column);
+  if (!options || text === '') return null;
+  const value = options.find(text) ?? null;
+  if (value === null) addFault(row, column, `is not ${options.expected}`);
+  return value;
+}
+
+function readNumber<T>(
+  row: CaseRow,
+  column: keyof typeof NUMERIC_INPUTS,
+  unit: TempUnit,
+  parse: (text: string, unit: TempUnit) => Typed<T>,
+): T | null {
+  const { value, problem } = parse(row.cells(column), unit);
+  if (problem === 'unreadable') addFault(row, column, 'is not a number');
+  if (problem === 'out-of-range') {
+    addFault(row, column, `is outside ${allowedRange(NUMERIC_INPUTS[column], unit)}`);
+  }
+  return value;
+}
+
 /** Makes a reader of rows. A case's `faults` names each of its values that cannot be used. */
 export function caseReader(reference: Reference) {
   const { sets, operator } = reference;
@@ -69,35 +105,18 @@ export function caseReader(reference: Reference) {
 
   return (cells: CaseCells) => {
     const faults: string[] = [];
-    const refuse = (column: CaseColumn, why: string) =>
-      faults.push(`${column}: "${cells(column)}" ${why}`);
-
-    function named<T>(
-      column: CaseColumn,
-      kind?: { find: (text: string) => T | null | undefined; expected: string },
-    ) {
-      if (!kind || cells(column) === '') return null;
-      const value = kind.find(cells(column)) ?? null;
-      if (value === null) refuse(column, `is not ${kind.expected}`);
-      return value;
-    }
-
-    const unit = named('unit', UNIT) ?? 'C';
-
-    function number<T>(column: CaseColumn, input: Input, { value, problem }: Typed<T>) {
-      if (problem === 'unreadable') refuse(column, 'is not a number');
-      if (problem === 'out-of-range') refuse(column, `is outside ${allowedRange(input, unit)}`);
-      return value;
-    }
-
+    const row = { cells, faults };
+    const unit = readChoice(row, 'unit', UNIT) ?? 'C';
     const set =
-      findSet(reference, named('authority', authority) ?? operator.presets.authorityId) ?? sets[0];
-    const fluid = named('fluid', fluidChoices.get(set));
-    const dilution = named('dilution', DILUTION);
-    const variant = named('variant', VARIANT);
-    if (dilution && fluid?.type === 'I') refuse('dilution', `does not apply to ${fluid.name}`);
+      findSet(reference, readChoice(row, 'authority', authority) ?? operator.presets.authorityId) ??
+      sets[0];
+    const fluid = readChoice(row, 'fluid', fluidChoices.get(set));
+    const dilution = readChoice(row, 'dilution', DILUTION);
+    const variant = readChoice(row, 'variant', VARIANT);
+    if (dilution && fluid?.type === 'I')
+      addFault(row, 'dilution', `does not apply to ${fluid.name}`);
     if (variant && fluid && !variantsOf(fluid).includes(variant))
-      refuse('variant', `does not apply to ${fluid.name}`);
+      addFault(row, 'variant', `does not apply to ${fluid.name}`);
 
     const { report, problem } = readReport(cells('metar'));
     if (problem && cells('metar') !== '') faults.push(`metar: ${REPORT_PROBLEMS[problem]}`);
@@ -108,13 +127,14 @@ export function caseReader(reference: Reference) {
       dilution,
       variant,
       report,
-      tableType: named('table_type', TABLE_TYPE) ?? operator.presets.tableType ?? 'standard',
-      oat: number('oat', 'oat', parseOat(cells('oat'), unit)),
-      lout: number('lout_c', 'lout', parseLout(cells('lout_c'))),
-      rotationKt: number('rotation_kt', 'rotation', parseRotation(cells('rotation_kt'))),
-      condition: named('condition', CONDITION),
-      visibility: named('visibility', VISIBILITY),
-      daylight: named('daylight', DAYLIGHT),
+      tableType:
+        readChoice(row, 'table_type', TABLE_TYPE) ?? operator.presets.tableType ?? 'standard',
+      oat: readNumber(row, 'oat', unit, parseOat),
+      lout: readNumber(row, 'lout_c', unit, parseLout),
+      rotationKt: readNumber(row, 'rotation_kt', unit, parseRotation),
+      condition: readChoice(row, 'condition', CONDITION),
+      visibility: readChoice(row, 'visibility', VISIBILITY),
+      daylight: readChoice(row, 'daylight', DAYLIGHT),
       faults,
     };
   };

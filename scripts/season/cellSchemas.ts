@@ -19,8 +19,13 @@ export const text = z.string().min(1, 'is empty');
 
 export const fluidId = text.toLowerCase();
 
-/** `20`, or `Adj-20` in any letter case. */
-export const tableNumber = text.transform((number) => number.toUpperCase().replace('ADJ', 'Adj'));
+/** `20` (which a spreadsheet may save as `20.0`), or `Adj-20` in any letter case. */
+export const tableNumber = text.transform((number) =>
+  number
+    .toUpperCase()
+    .replace('ADJ', 'Adj')
+    .replace(/[.,]0+$/, ''),
+);
 
 export const oneOf = <T extends string>(names: readonly T[]) =>
   readAs(`one of ${names.join(', ')}`, nameFinder(names));

@@ -82,7 +82,7 @@ export const CSV_FILES = {
       fluid: fluidId,
       variant,
       source_page: orEmpty(positiveNumber),
-      snow_columns: oneOf(['1', '3']),
+      snow_columns: positiveNumber.transform(String).pipe(oneOf(['1', '3'])),
     },
   },
   holdover: { name: 'holdover.csv', required: true, columns: holdoverColumns },

@@ -1,5 +1,5 @@
 import { useContext, type PropsWithChildren, type ReactNode } from 'react';
-import { Keyboard, KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Modal, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from './layout';
 import { ScreenFocusContext } from './screenFocus';
@@ -52,7 +52,8 @@ export function SheetModal({ title, onClose, hasInput, children }: SheetModalPro
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      // react-native-web traps focus and sets role="dialog" only after the animation has ended.
+      animationType={Platform.OS === 'web' ? 'none' : 'fade'}
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       onRequestClose={onClose}
     >

@@ -1,11 +1,11 @@
 import { getStringAsync } from 'expo-clipboard';
 import Constants from 'expo-constants';
-import { randomUUID } from 'expo-crypto';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AppState } from 'react-native';
 import type { Device } from '@/src/state/services';
 import { onUpdateReady } from './appUpdates';
 import { shareCsv } from './shareCsv';
+import { createUuid } from './uuid';
 import { vibrate } from './vibrate';
 
 function onForeground(listener: () => void): () => void {
@@ -31,7 +31,7 @@ function keepAwake(): () => void {
 
 export const device: Device = {
   appVersion: Constants.expoConfig?.version ?? '',
-  newId: randomUUID,
+  newId: createUuid,
   readClipboard: () => getStringAsync(),
   onForeground,
   keepAwake,
