@@ -32,7 +32,7 @@ export const TEST_ALERT_TEXT = {
 };
 
 /** For a lock screen: which limit, when, and which fluid. */
-export function alertText(alert: PlannedAlert, treatment: Treatment, zone: TimeZone) {
+export function formatAlertText(alert: PlannedAlert, treatment: Treatment, zone: TimeZone) {
   const time = formatClock(alert.fireAt, zone);
   const fluid = describeFluid(treatment);
   if (alert.basis === 'allowance') {

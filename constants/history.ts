@@ -35,7 +35,6 @@ export const SESSION = {
   date: 'Date',
   started: 'Application began',
   firstAnswer: 'As started',
-  changes: 'Changes',
   data: 'Data',
   dataVersion: 'Data version',
   intensity: 'Intensity',

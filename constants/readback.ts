@@ -1,7 +1,7 @@
 import type { Calculation, Treatment, Weather } from '@/src/domain/calculation';
 import type { Provenance } from '@/src/domain/clock/session';
 import { isSurface } from '@/src/domain/fluids';
-import { snowFalls, type SettledSky, type VisibilityCheck } from '@/src/domain/sky';
+import { snowFalls, type ResolvedSky, type VisibilityCheck } from '@/src/domain/sky';
 import type { TempUnit } from '@/src/domain/temperature';
 import { cutMark, endedSeasonMark, provisionalMark, sourceName } from './answers';
 import {
@@ -34,7 +34,7 @@ export const describeFluid = ({
 }: Pick<Treatment, 'fluidName' | 'dilution'>) =>
   dilution ? `${fluidName}, ${dilution}` : fluidName;
 
-export function describeSky(sky: Pick<SettledSky, 'precipitation' | 'mix' | 'intensity'>): string {
+export function describeSky(sky: Pick<ResolvedSky, 'precipitation' | 'mix' | 'intensity'>): string {
   const { precipitation, mix, intensity } = sky;
   const mixedWith = mix && mix !== 'alone' ? ` with ${MIX_NAMES[mix].toLowerCase()}` : '';
   const name =
@@ -48,7 +48,7 @@ export const describeWeather = (weather: Weather, unit: TempUnit) =>
   `${describeSky(weather)}, ${formatTemperature(weather.oat, unit)}`;
 
 /** "¾ SM at night", adding the table's own verdict where something else made it heavier. */
-export function describeVisibility(check: VisibilityCheck, used: SettledSky['intensity']): string {
+export function describeVisibility(check: VisibilityCheck, used: ResolvedSky['intensity']): string {
   const seen = `${formatVisibility(check.visibility)} ${check.daylight === 'day' ? 'by day' : 'at night'}`;
   return used === check.intensity
     ? seen

@@ -55,6 +55,17 @@ test('the manifest is valid', async ({ page, context }) => {
   expect(JSON.parse(data!)).toMatchObject({ name: 'Wingclock', display: 'standalone' });
 });
 
+test('the app requests persistent storage', async ({ page }) => {
+  await page.addInitScript(() => {
+    navigator.storage.persist = async () => {
+      document.body.dataset.persist = 'requested';
+      return true;
+    };
+  });
+  await page.reload();
+  await expect(page.locator('body')).toHaveAttribute('data-persist', 'requested');
+});
+
 test.describe('an update', () => {
   const hasWaitingUpdate = (page: Page) =>
     page.evaluate(async () => (await navigator.serviceWorker.ready).waiting !== null);

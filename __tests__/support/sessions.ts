@@ -9,7 +9,7 @@ import { bundledPackage, usSet } from './bundledData';
 /** 09:00 in the tests' local time zone. */
 export const START_TIME = Date.parse('2027-01-12T14:00:00Z');
 
-export function createCalculation(
+function createCalculation(
   sky: Partial<Sky>,
   { fluidId = 'iv-generic', oat = '-5' } = {},
 ): Calculation {

@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import { AuthorityField } from '@/components/settings/AuthorityField';
 import { ClearHistoryItem } from '@/components/settings/ClearHistoryItem';
-import { DataSummary, OperatorSummary } from '@/components/settings/DataSummary';
+import { DataSummary } from '@/components/settings/DataSummary';
+import { OperatorSummary } from '@/components/settings/OperatorSummary';
 import { SettingField } from '@/components/settings/SettingField';
 import { TestAlertItem } from '@/components/settings/TestAlertItem';
 import { TabScreen } from '@/components/shell/AppScreen';

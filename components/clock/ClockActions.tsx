@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { CLOCK, START, WEATHER_CHANGE } from '@/constants/clock';
 import { useClockActions } from '@/hooks/clock/useRunningSession';
-import { useMoveStart } from '@/hooks/clock/useStartClock';
+import { useMoveStart } from '@/hooks/clock/useMoveStart';
 import { openTab } from '@/hooks/navigation';
 import type { Session } from '@/src/domain/clock/session';
 import { Button, ButtonRow } from '@/src/ui/Button';

@@ -3,7 +3,7 @@ import { describeReading, openReasonText, REPORT } from '@/constants/report';
 import { useDeviceMinute } from '@/hooks/clock/useNow';
 import type { FormController } from '@/hooks/form/formController';
 import { clearWeather, oatOf } from '@/src/domain/form/weatherEdits';
-import { propose } from '@/src/domain/metar/propose';
+import { proposeSky } from '@/src/domain/metar/propose';
 import { reportAge, type Report } from '@/src/domain/metar/report';
 import { Card } from '@/src/ui/Card';
 import { Hint } from '@/src/ui/Hint';
@@ -23,7 +23,7 @@ export function ReportCard({ report, controller, onEdit }: ReportCardProps) {
   const { form, dataSet, editForm } = controller;
   const now = useDeviceMinute();
   const oat = oatOf(form).value;
-  const openReason = propose(report, oat, dataSet.snowVisibility).open;
+  const openReason = proposeSky(report, oat, dataSet.snowVisibility).open;
   const removeReport = () => editForm(clearWeather);
   return (
     <Card>

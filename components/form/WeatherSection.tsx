@@ -10,7 +10,7 @@ import type { FormController } from '@/hooks/form/formController';
 import { useReportImport } from '@/hooks/form/useReportImport';
 import { extraQuestions } from '@/src/domain/form/calculate';
 import { choosePrecipitation, editSky } from '@/src/domain/form/weatherEdits';
-import { skyQuestions } from '@/src/domain/sky';
+import { getRequiredSkyInputs } from '@/src/domain/sky';
 import { FieldError } from '@/src/ui/FieldError';
 import { Column } from '@/src/ui/layout';
 import { Notice } from '@/src/ui/Notice';
@@ -35,7 +35,7 @@ export function WeatherSection({ controller, hasWeatherExpired }: WeatherSection
   const { form, dataSet, editForm, errors } = controller;
   const reportImport = useReportImport(controller);
   const questions = {
-    ...skyQuestions(form.sky, dataSet.snowVisibility),
+    ...getRequiredSkyInputs(form.sky, dataSet.snowVisibility),
     ...extraQuestions(dataSet, form),
   };
 

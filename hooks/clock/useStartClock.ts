@@ -46,12 +46,3 @@ export function useStartClock(calculation: Calculation, onClose: () => void) {
     startClock,
   };
 }
-
-export function useMoveStart(onClose: () => void): SubmitStartTime {
-  const { clock } = useApp();
-  return async (startTime) => {
-    const failure = await clock.getState().moveStart(startTime);
-    if (failure === null) onClose();
-    return failure;
-  };
-}

@@ -1,6 +1,6 @@
 import { router, usePathname } from 'expo-router';
 import { useEffect } from 'react';
-import { keepTime } from '@/src/state/keepTime';
+import { startClockTimer } from '@/src/state/clockTimer';
 import { openTab } from '../navigation';
 import { useApp, useLaunchState } from '../useApp';
 
@@ -11,7 +11,7 @@ export function useAppLifecycle(): void {
   const isRedirectPending = useLaunchState((state) => state.isClockRedirectPending);
   const completeRedirect = useLaunchState((state) => state.completeClockRedirect);
 
-  useEffect(() => keepTime(app), [app]);
+  useEffect(() => startClockTimer(app), [app]);
 
   useEffect(() => app.services.scheduler.onAlertTapped(() => openTab('/clock')), [app]);
 

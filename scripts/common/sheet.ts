@@ -21,7 +21,7 @@ const LINES_ABOVE_HEADER = 200;
 const simplify = (text: string) => text.toLowerCase().replace(/[\s_\-–"'’°]/g, '');
 
 /** Finds which of the names a cell means, whatever its case, spaces and dashes. */
-export function nameFinder<T extends string>(names: readonly T[]) {
+export function createNameMatcher<T extends string>(names: readonly T[]) {
   const bySimpleName = new Map(names.map((name) => [simplify(name), name]));
   const byExactName = new Map<string, T>(names.map((name) => [name, name]));
   return (text: string) => byExactName.get(text) ?? bySimpleName.get(simplify(text));
@@ -29,7 +29,7 @@ export function nameFinder<T extends string>(names: readonly T[]) {
 
 /** Reads a CSV file as spreadsheets save it. Empty rows and any title above the header are left out. */
 export function readSheet(file: string, knownColumns: readonly string[]): Sheet {
-  const findColumn = nameFinder(knownColumns);
+  const findColumn = createNameMatcher(knownColumns);
   const lines = readText(file).split(/\r\n?|\n/);
 
   // The line with the most column names, since a title can hold one too.

@@ -7,8 +7,8 @@ import type { Condition } from '@/src/domain/conditions';
 import { variantFor } from '@/src/domain/dataSet';
 import type { Aircraft } from '@/src/domain/fluids';
 import { lookUp } from '@/src/domain/lookup';
-import { propose } from '@/src/domain/metar/propose';
-import { EMPTY_SKY, settleSky } from '@/src/domain/sky';
+import { proposeSky } from '@/src/domain/metar/propose';
+import { EMPTY_SKY, resolveSky } from '@/src/domain/sky';
 import { OAT_RANGE, type Tenths } from '@/src/domain/temperature';
 import type { Case } from './readCase';
 
@@ -27,19 +27,19 @@ function answerText(answer: Answer): string {
 }
 
 /** The column to read, from the row or else from its report, and a note on how it was reached. */
-function settleCondition(
+function resolveCondition(
   given: Case,
   oat: Tenths | null,
 ): { condition: Condition | null; note?: string } {
   const { set, report, condition } = given;
   if (condition !== 'snow' && (condition || !report)) return { condition };
 
-  const proposal = report && propose(report, oat, set.snowVisibility);
+  const proposal = report && proposeSky(report, oat, set.snowVisibility);
   if (report && proposal?.open && !condition) {
     return { condition: null, note: openReasonText(proposal.open, report, oat) };
   }
   const proposed = proposal?.sky ?? EMPTY_SKY;
-  const sky = settleSky(
+  const sky = resolveSky(
     {
       ...proposed,
       precipitation: condition ?? proposed.precipitation,
@@ -67,7 +67,7 @@ export function answerCase(given: Case, fleet: Partial<Aircraft>): Verdict {
     return invalid(`metar: its temperature is outside ${allowedRange('oat', 'C')}`);
   }
 
-  const { condition, note } = settleCondition(given, oat);
+  const { condition, note } = resolveCondition(given, oat);
   if (!condition && note) return { answer: 'needs-input', table: '', reason: note };
   const answer = lookUp(set, {
     tableType: given.tableType,

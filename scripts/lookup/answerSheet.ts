@@ -3,7 +3,7 @@ import type { Reference } from '@/src/domain/dataPackage';
 import { plainText } from '../common/plainText';
 import { surplusCells, type Sheet, type SheetRow } from '../common/sheet';
 import { answerCase, invalid } from './answerCase';
-import { caseReader, type CaseCells } from './readCase';
+import { createCaseReader, type CaseCells } from './readCase';
 
 const ROWS_PER_CHUNK = 2000;
 
@@ -21,7 +21,7 @@ export function* answerSheet(
   reference: Reference,
   onMismatch: (message: string) => void,
 ): Generator<string> {
-  const readCase = caseReader(reference);
+  const readCase = createCaseReader(reference);
   const positions = new Map(sheet.columns.map((column, at) => [column, at]));
 
   function answerRow(row: SheetRow): string[] {

@@ -9,7 +9,7 @@ import { readReport } from '@/src/domain/metar/read';
 import { TABLE_TYPES } from '@/src/domain/tables';
 import { parseLout, parseOat, TEMP_UNITS, type TempUnit } from '@/src/domain/temperature';
 import { DAYLIGHTS, parseVisibility } from '@/src/domain/visibility';
-import { nameFinder } from '../common/sheet';
+import { createNameMatcher } from '../common/sheet';
 
 export const CASE_COLUMNS = [
   'authority',
@@ -34,7 +34,7 @@ export type CaseColumn = (typeof CASE_COLUMNS)[number];
 export type CaseCells = (column: CaseColumn) => string;
 
 const choice = <T extends string>(names: readonly T[], expected = names.join(' or ')) => ({
-  find: nameFinder(names),
+  find: createNameMatcher(names),
   expected,
 });
 
@@ -53,7 +53,7 @@ function fluidChoice({ fluids }: DataSet, limited: boolean) {
       [fluid.name, fluid],
     ]),
   );
-  const findName = nameFinder([...byName.keys()]);
+  const findName = createNameMatcher([...byName.keys()]);
   return {
     find: (text: string) => byName.get(findName(text) ?? ''),
     expected: limited ? "on the operator's fluid list" : 'a known fluid',
@@ -98,7 +98,7 @@ function readNumber<T>(
 }
 
 /** Makes a reader of rows. A case's `faults` names each of its values that cannot be used. */
-export function caseReader(reference: Reference) {
+export function createCaseReader(reference: Reference) {
   const { sets, operator } = reference;
   const authority = choice(sets.map(({ edition }) => edition.authorityId));
   const fluidChoices = new Map(sets.map((set) => [set, fluidChoice(set, operator.limitsFluids)]));
@@ -140,4 +140,4 @@ export function caseReader(reference: Reference) {
   };
 }
 
-export type Case = ReturnType<ReturnType<typeof caseReader>>;
+export type Case = ReturnType<ReturnType<typeof createCaseReader>>;

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { parseDecimal } from '@/src/domain/decimal';
 import type { Cell } from '@/src/domain/tables';
 import { fromCelsius } from '@/src/domain/temperature';
-import { nameFinder } from '../common/sheet';
+import { createNameMatcher } from '../common/sheet';
 
 /** A schema for text that `read` turns into a value, or into undefined if it cannot. */
 const readAs = <T>(expected: string, read: (text: string) => T | undefined) =>
@@ -28,7 +28,7 @@ export const tableNumber = text.transform((number) =>
 );
 
 export const oneOf = <T extends string>(names: readonly T[]) =>
-  readAs(`one of ${names.join(', ')}`, nameFinder(names));
+  readAs(`one of ${names.join(', ')}`, createNameMatcher(names));
 
 export const number = readAs(
   'a number',

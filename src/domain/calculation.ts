@@ -1,6 +1,6 @@
 import type { Outcome } from './answer';
 import type { Dilution, FluidType, Variant } from './fluids';
-import type { SettledSky } from './sky';
+import type { ResolvedSky } from './sky';
 import type { TableType } from './tables';
 import type { Tenths } from './temperature';
 
@@ -20,7 +20,7 @@ export interface Treatment {
 }
 
 /** The weather that was looked up, and how it was arrived at. */
-export interface Weather extends Omit<SettledSky, 'kind'> {
+export interface Weather extends Omit<ResolvedSky, 'kind'> {
   oat: Tenths;
   report: { text: string; windy: boolean } | null;
 }

@@ -37,7 +37,6 @@ export const CONDITIONS = [
   'other',
 ] as const;
 
-export type HoldoverCondition = (typeof HOLDOVER_CONDITIONS)[number];
 export type AllowanceCondition = (typeof ALLOWANCE_CONDITIONS)[number];
 export type Condition = (typeof CONDITIONS)[number];
 

@@ -64,8 +64,8 @@ export interface VisibilityCheck {
   intensity: Intensity;
 }
 
-export interface SettledSky {
-  kind: 'settled';
+export interface ResolvedSky {
+  kind: 'resolved';
   condition: Condition;
   precipitation: Precipitation;
   mix: PelletMix | null;
@@ -79,7 +79,7 @@ export const snowFalls = ({ precipitation, mix }: Falling) =>
   (precipitation === 'pellets' ? mix : precipitation)?.includes('snow') ?? false;
 
 /** Which of the sky's inputs the answer needs, given the authority's visibility table. */
-export function skyQuestions(sky: Sky, table: VisibilityTable | null) {
+export function getRequiredSkyInputs(sky: Sky, table: VisibilityTable | null) {
   const pellets = sky.precipitation === 'pellets';
   const visibility = snowFalls(sky) && sky.byVisibility && table !== null;
   // Without a visibility table, reported snow is the crew's to judge whatever it is mixed with.
@@ -94,13 +94,13 @@ export function skyQuestions(sky: Sky, table: VisibilityTable | null) {
   };
 }
 
-export function settleSky(
+export function resolveSky(
   sky: Sky,
   oat: Tenths | null,
   table: VisibilityTable | null,
-): SettledSky | NeedsInput {
+): ResolvedSky | NeedsInput {
   const { precipitation } = sky;
-  const asked = skyQuestions(sky, table);
+  const asked = getRequiredSkyInputs(sky, table);
   const missing: Input[] = (['intensity', 'mix', 'visibility', 'daylight'] as const).filter(
     (input) => asked[input] && sky[input] === null,
   );
@@ -115,7 +115,7 @@ export function settleSky(
     snowFalls(sky) ? sky.reportedSnow : null,
   ]);
   const falling = { precipitation, mix: asked.mix ? sky.mix : null, intensity };
-  return { kind: 'settled', ...falling, condition: conditionOf(falling), visibilityCheck };
+  return { kind: 'resolved', ...falling, condition: conditionOf(falling), visibilityCheck };
 }
 
 function checkVisibility(
@@ -132,7 +132,7 @@ export function conditionOf({
   precipitation,
   mix,
   intensity,
-}: Pick<SettledSky, 'precipitation' | 'mix' | 'intensity'>): Condition {
+}: Pick<ResolvedSky, 'precipitation' | 'mix' | 'intensity'>): Condition {
   const heavy = intensity === null || intensity === 'heavy';
   switch (precipitation) {
     case 'snow':

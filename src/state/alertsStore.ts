@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { alertText, TEST_ALERT_TEXT } from '@/constants/alerts';
+import { formatAlertText, TEST_ALERT_TEXT } from '@/constants/alerts';
 import { savePreferences } from '@/src/db/preferences';
 import { createSerialQueue } from '@/src/db/serial';
 import { planAlerts } from '@/src/domain/clock/alertPlan';
@@ -40,7 +40,7 @@ export function createAlertsStore(
     if (!running) return [];
     return planAlerts(running, alertMode, clock.now()).map((alert) => ({
       ...alert,
-      text: alertText(alert, running.calculation.treatment, timeZone),
+      text: formatAlertText(alert, running.calculation.treatment, timeZone),
     }));
   }
 

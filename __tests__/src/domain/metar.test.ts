@@ -1,8 +1,8 @@
 import fc from 'fast-check';
-import { isWindy, propose } from '@/src/domain/metar/propose';
+import { isWindy, proposeSky } from '@/src/domain/metar/propose';
 import { readReport } from '@/src/domain/metar/read';
 import { reportAge } from '@/src/domain/metar/report';
-import { settleSky } from '@/src/domain/sky';
+import { resolveSky } from '@/src/domain/sky';
 import { MINUTE } from '@/src/domain/time';
 import { usSet } from '../../support/bundledData';
 
@@ -28,9 +28,9 @@ const parseReport = (groups: Groups) => readReport(createText(groups)).report!;
 function proposeCondition(groups: Groups): string {
   const report = parseReport(groups);
   const oat = report.temperature?.value ?? null;
-  const { sky, open } = propose(report, oat, usSet.snowVisibility);
-  const settled = settleSky({ ...sky, daylight: 'day' }, oat, usSet.snowVisibility);
-  return open ?? (settled.kind === 'settled' ? settled.condition : settled.kind);
+  const { sky, open } = proposeSky(report, oat, usSet.snowVisibility);
+  const resolved = resolveSky({ ...sky, daylight: 'day' }, oat, usSet.snowVisibility);
+  return open ?? (resolved.kind === 'resolved' ? resolved.condition : resolved.kind);
 }
 
 test.each<[Groups, string]>([

@@ -6,7 +6,7 @@ import type { NumberProblem } from '../decimal';
 import { parseRotation } from '../fluids';
 import { dependsOnBrand, lookUp } from '../lookup';
 import { isWindy } from '../metar/propose';
-import { conditionOf, settleSky, snowFalls } from '../sky';
+import { conditionOf, resolveSky, snowFalls } from '../sky';
 import type { TableType } from '../tables';
 import { fromCelsius, parseLout } from '../temperature';
 import type { Form } from './form';
@@ -24,14 +24,14 @@ const allMissing = (inputs: Input[]): Problems =>
 
 export function readWeather(set: DataSet, form: Form): Checked<Weather> {
   const oat = oatOf(form);
-  const sky = settleSky(form.sky, oat.value, set.snowVisibility);
+  const sky = resolveSky(form.sky, oat.value, set.snowVisibility);
   if (sky.kind === 'needs-input' || oat.problem) {
     const problems = allMissing(sky.kind === 'needs-input' ? sky.inputs : []);
     return { value: null, problems: oat.problem ? { ...problems, oat: oat.problem } : problems };
   }
-  const { kind: _settled, ...settled } = sky;
+  const { kind: _resolved, ...resolved } = sky;
   const report = form.report && { text: form.report.text, windy: isWindy(form.report) };
-  return { value: { ...settled, oat: oat.value, report }, problems: null };
+  return { value: { ...resolved, oat: oat.value, report }, problems: null };
 }
 
 /** The questions that only some fluids raise, in some weather. */

@@ -1,6 +1,6 @@
 import { heaviest } from '../conditions';
 import type { DataSet } from '../dataSet';
-import { propose } from '../metar/propose';
+import { proposeSky } from '../metar/propose';
 import type { Report } from '../metar/report';
 import type { Precipitation, Sky } from '../sky';
 import { parseOat, typedTemperature } from '../temperature';
@@ -11,7 +11,7 @@ export const oatOf = ({ oat }: Pick<Form, 'oat'>) => parseOat(oat.text, oat.unit
 export function enterOat(form: Form, set: DataSet, oat: Form['oat']): Form {
   if (!form.report || !form.followsReport) return { ...form, oat };
   // Reported fog freezes or not with the OAT, and that can change the condition.
-  const { sky } = propose(form.report, oatOf({ oat }).value, set.snowVisibility);
+  const { sky } = proposeSky(form.report, oatOf({ oat }).value, set.snowVisibility);
   if (sky.precipitation === form.sky.precipitation) return { ...form, oat };
   const { visibility, daylight } = form.sky;
   // Keeps the crew's corrections to the previous proposal.
@@ -41,7 +41,7 @@ export function fillFromReport(form: Form, set: DataSet, report: Report): Form {
     ...form,
     oat: { text: oat === null ? '' : typedTemperature(oat, 'C'), unit: 'C' },
     confirmedOat: null,
-    sky: propose(report, oat, set.snowVisibility).sky,
+    sky: proposeSky(report, oat, set.snowVisibility).sky,
     report,
     followsReport: true,
   };

@@ -1,5 +1,11 @@
 import { heaviest, type Intensity } from '../conditions';
-import { EMPTY_SKY, skyQuestions, type PelletMix, type Precipitation, type Sky } from '../sky';
+import {
+  EMPTY_SKY,
+  getRequiredSkyInputs,
+  type PelletMix,
+  type Precipitation,
+  type Sky,
+} from '../sky';
 import type { Tenths } from '../temperature';
 import type { VisibilityTable } from '../visibility';
 import type { Report } from './report';
@@ -50,7 +56,7 @@ const VERDICTS_IN_FREEZING_FOG: Record<string, Verdict> = {
 const OTHER: Verdict = { precipitation: 'other' };
 
 /** What the report suggests for the form. `oat` is the one in use, which may be the crew's own. */
-export function propose(
+export function proposeSky(
   report: Report,
   oat: Tenths | null,
   table: VisibilityTable | null,
@@ -67,7 +73,7 @@ export function propose(
   };
   // Without a visibility table, the intensity of anything that includes snow is left to the crew.
   const reportGivesIntensity =
-    skyQuestions(sky, table).intensity && (table !== null || !falls.has('SN'));
+    getRequiredSkyInputs(sky, table).intensity && (table !== null || !falls.has('SN'));
   return {
     sky: reportGivesIntensity ? { ...sky, intensity } : sky,
     open: 'open' in verdict ? verdict.open : null,

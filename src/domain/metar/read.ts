@@ -57,7 +57,7 @@ export function readReport(pasted: string): ReportResult {
       firstReading(remarks.split(' '), readPreciseTemperature) ??
       firstReading(groups, readTemperature),
     visibility: remarks.includes('SFC VIS')
-      ? surfaceVisibility(remarks)
+      ? readSurfaceVisibility(remarks)
       : firstReading(groups, readVisibility),
     windKt: firstReading(groups, readWindKt)?.value ?? 0,
     weather: groups.flatMap((group) => readWeather(group) ?? []),
@@ -76,7 +76,7 @@ function firstReading<T>(groups: string[], read: (group: string) => T | null): R
 }
 
 /** An unreadable one leaves the visibility to the crew, since the body's is then the tower's. */
-function surfaceVisibility(remarks: string): Reading<Visibility> | null {
+function readSurfaceVisibility(remarks: string): Reading<Visibility> | null {
   const [group, distance = ''] =
     /SFC VIS (\d \d+\/\d{1,2}(?!\d)\S*|\d+ \/\S*|\S+)/.exec(remarks) ?? [];
   const value =

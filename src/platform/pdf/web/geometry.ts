@@ -10,7 +10,7 @@ export interface Rect extends Point {
   height: number;
 }
 
-export const PAGE_GAP = 8;
+const PAGE_GAP = 8;
 
 /** Stacks the pages vertically, centered. */
 export function layOutPages(pageSizes: readonly (readonly [number, number])[]) {
