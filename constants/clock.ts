@@ -20,6 +20,8 @@ export const CLOCK = {
   expires: (time: string) => `Expires ${time}`,
   expired: (time: string) => `Expired ${time}`,
   shortestTimeApplies: 'The weather has changed. The shortest time since the start applies.',
+  describeAutoStop: (state: string, time: string) =>
+    `${state}. The last clock stopped by itself at ${time}, after 12 hours.`,
   editStart: 'Edit start time',
   newCalculation: 'New calculation',
   stop: 'Stop',
@@ -124,8 +126,9 @@ export const SECOND_CLOCK = {
 
 export const WEATHER_CHANGE = {
   title: 'Weather changed',
-  before: 'Until now',
-  after: 'From now',
+  before: 'Old time',
+  after: 'New time, same start',
+  expiry: 'Expiry',
   confirm: 'Confirm new weather',
   noGain: 'Better weather never adds time.',
   staysWithout: 'A clock without a time never gains one.',

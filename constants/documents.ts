@@ -31,6 +31,7 @@ export const VIEWER = {
   pages: 'Pages',
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
+  returnTo: 'Return to',
   usedCell: 'The cell that was used',
   row: (cell: CellReference) => `Row: ${rowName(cell)}`,
   column: ({ condition }: CellReference) => `Column: ${CONDITION_NAMES[condition]}`,

@@ -39,7 +39,7 @@ export const SESSION = {
   dataVersion: 'Data version',
   intensity: 'Intensity',
   lookedUp: 'Table gives',
-  limitsAfterChange: 'From then on',
+  limitsAfterChange: 'New time, same start',
   otherVersion: 'This was calculated with another data version, so its table cannot be opened.',
   startMoved: (at: string) => `${at} · Start moved`,
   weatherChanged: (at: string) => `${at} · Weather changed`,

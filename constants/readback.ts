@@ -52,7 +52,7 @@ export function describeVisibility(check: VisibilityCheck, used: ResolvedSky['in
   const seen = `${formatVisibility(check.visibility)} ${check.daylight === 'day' ? 'by day' : 'at night'}`;
   return used === check.intensity
     ? seen
-    : `${seen} is ${INTENSITY_NAMES[check.intensity].toLowerCase()}, but reported heavier`;
+    : `${seen} (${INTENSITY_NAMES[check.intensity].toLowerCase()} by visibility alone)`;
 }
 
 export const NOT_CHECKED_AGAINST_VISIBILITY = 'Not checked against visibility';

@@ -17,6 +17,8 @@ export const REPORT = {
   clipboardRefused: 'The clipboard could not be read. Paste or type the report here.',
   old: (age: number) =>
     `This report is ${formatSpan(age)} old. The weather may have changed since.`,
+  describeWarmerOat: (reportedOat: string) =>
+    `This OAT is warmer than the report’s ${reportedOat}.`,
   heading: (station: string, age: number) => `${station}, issued ${formatAgo(age)}`,
 };
 

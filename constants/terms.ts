@@ -14,7 +14,7 @@ export const BASIS_NAMES: Record<Time['basis'], string> = {
 
 export const TABLE_TYPE_NAMES: Record<TableType, string> = {
   standard: 'Standard',
-  adjusted: 'Adjusted (flaps out)',
+  adjusted: 'Adjusted (flaps\u00a0out)',
 };
 
 export const VARIANT_NAMES: Record<Variant, string> = {

@@ -48,6 +48,12 @@ test('the display is kept awake only while Clock is in view', async () => {
   expect(recorded.wakeLockCount).toBe(0);
 });
 
+test('an auto-stop leaves its final state on Clock', async () => {
+  const device = await renderRunningClock();
+  await advanceTime(device, 12 * HOUR);
+  expect(screen.getByRole('alert')).toHaveTextContent(/^Holdover expired.*21:00/);
+});
+
 describe('relaunch', () => {
   test('opens on the running clock in its current state', async () => {
     const device = await renderRunningClock();

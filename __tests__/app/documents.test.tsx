@@ -32,6 +32,12 @@ describe('"View table"', () => {
     expect(screen.getByText('Column: Light snow')).toBeVisible();
   });
 
+  test('does not name the row on another page', async () => {
+    await viewTableFromResult();
+    await pressButton('Next page');
+    expect(screen.queryByText(/^Row:/)).toBeNull();
+  });
+
   test('Back returns to Result', async () => {
     await viewTableFromResult();
     await pressButton('Back');

@@ -114,6 +114,14 @@ describe('Paste METAR', () => {
     expect(getRadio('Snow')).not.toBeChecked();
   });
 
+  test('an OAT warmer than the report is marked on Result', async () => {
+    await pasteReport(SNOW_REPORT);
+    await selectRadio('Day');
+    await typeText('OAT', '-2');
+    await pressButton('Calculate');
+    expect(screen.getByText('This OAT is warmer than the report’s −3.3 °C.')).toBeVisible();
+  });
+
   test('gusts of 25 kt put the wind note on Result', async () => {
     await pasteReport(SNOW_REPORT.replace('27008KT', '27008G25KT'));
     await selectRadio('Day');

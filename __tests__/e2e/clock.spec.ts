@@ -48,6 +48,31 @@ test('a second tab waits for the first and then shows its clock', async ({ page,
   await expect(getHeading(secondPage, 'Within holdover')).toBeVisible();
 });
 
+test('a double tap on Stop does not confirm it', async ({ page }) => {
+  await openRunningClock(page);
+  await getButton(page, 'Stop').dblclick();
+  await pressButton(page, 'Keep running');
+  await expect(getHeading(page, 'Within holdover')).toBeVisible();
+});
+
+test.describe('on a small screen without notification permission', () => {
+  test.use({ viewport: { width: 320, height: 568 }, permissions: [] });
+
+  test('"Alerts off" is visible without scrolling', async ({ page }) => {
+    await openRunningClock(page);
+    await expect(getVisibleText(page, /^Alerts off$/)).toBeInViewport();
+  });
+
+  test('the light scrolls back into view after a weather change', async ({ page }) => {
+    await openRunningClock(page);
+    await getButton(page, 'Add flight or take-off').scrollIntoViewIfNeeded();
+    await pressButton(page, 'Weather changed');
+    await getRadio(page, 'Heavy').click();
+    await pressButton(page, 'Confirm new weather');
+    await expect(getHeading(page, 'No holdover time')).toBeInViewport();
+  });
+});
+
 test.describe('a limit that passes on another tab', () => {
   test('shows a notification', async ({ page }) => {
     await openRunningClock(page);

@@ -1,6 +1,8 @@
 import { refusalReason } from '@/constants/answers';
 import { limitsText, stateName, WEATHER_CHANGE } from '@/constants/clock';
+import { formatClock } from '@/constants/format/times';
 import type { WeatherChangePreview } from '@/hooks/clock/useWeatherChange';
+import { useSettings } from '@/hooks/useSettings';
 import { DetailList, DetailRow } from '@/src/ui/DetailList';
 import { Hint } from '@/src/ui/Hint';
 import { LIGHT_APPEARANCE } from './lightAppearance';
@@ -15,7 +17,8 @@ function explainLimits({ outcome, nextLimits }: WeatherChangePreview): string | 
 }
 
 export function LimitsPreview({ preview }: { preview: WeatherChangePreview }) {
-  const { currentLimits, nextLimits, nextLight } = preview;
+  const { currentLimits, nextLimits, nextLight, expiresAt } = preview;
+  const { timeZone } = useSettings();
   const explanation = explainLimits(preview);
   return (
     <>
@@ -25,6 +28,9 @@ export function LimitsPreview({ preview }: { preview: WeatherChangePreview }) {
           { label: WEATHER_CHANGE.after, value: limitsText(nextLimits) },
         ]}
       >
+        {expiresAt !== null && (
+          <DetailRow label={WEATHER_CHANGE.expiry} value={formatClock(expiresAt, timeZone)} />
+        )}
         <DetailRow
           label={WEATHER_CHANGE.nextState}
           value={stateName({ light: nextLight, limits: nextLimits })}

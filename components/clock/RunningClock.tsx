@@ -1,7 +1,10 @@
+import { useIsFocused } from 'expo-router';
+import { ALERTS } from '@/constants/alerts';
 import { CLOCK } from '@/constants/clock';
 import { formatClock } from '@/constants/format/times';
 import { describeWeather, marksFor, tableTypeDetail, treatmentDetails } from '@/constants/readback';
 import { LABELS } from '@/constants/terms';
+import { useAlertDelivery } from '@/hooks/clock/useAlerts';
 import { useKeepAwake } from '@/hooks/clock/useKeepAwake';
 import { useDeviceMinute } from '@/hooks/clock/useNow';
 import { useClockActions, useLight } from '@/hooks/clock/useRunningSession';
@@ -21,19 +24,21 @@ import { Notice } from '@/src/ui/Notice';
 import { ScrollTarget } from '@/src/ui/ScrollArea';
 import { FlightRow } from '../history/FlightRow';
 import { MarkList } from '../shell/MarkList';
-import { AlertStatus } from './AlertStatus';
+import { AlertWarnings } from './AlertWarnings';
 import { LimitLabels } from './LimitLabels';
 import { LiveTimers } from './LiveTimers';
 import { StatusCard } from './StatusCard';
 
 export function RunningClock({ session }: { session: Session }) {
   useKeepAwake();
+  const isFocused = useIsFocused();
+  const { needsAppOpen } = useAlertDelivery();
   const light = useLight(session);
   const limits = limitsOf(session);
   return (
     <>
-      {/* The key scrolls the card back into view whenever the light or the session changes. */}
-      <ScrollTarget key={[session.id, session.changes.length, light].join()}>
+      <ScrollTarget trigger={`${light} ${isFocused}`}>
+        {limits.kind === 'time' && <AlertWarnings limits={limits} />}
         <StatusCard session={session} light={light} />
       </ScrollTarget>
       {session.setBackBy > 0 && <Notice announce message={CLOCK.setBack(session.setBackBy)} />}
@@ -41,7 +46,7 @@ export function RunningClock({ session }: { session: Session }) {
         <LiveTimers session={session} />
         {limits.kind === 'time' && <LimitLabels session={session} limits={limits} />}
       </Column>
-      {limits.kind === 'time' && <AlertStatus limits={limits} />}
+      {limits.kind === 'time' && needsAppOpen && <Hint message={ALERTS.pageMustStayOpen} />}
       <MarkList marks={marksFor(session.provenance, latestCalculation(session).outcome)} />
       <Deferred>
         <ClockDetails session={session} />

@@ -72,6 +72,7 @@ export function StartTimePanel({
             value={field.text}
             invalid={field.error !== null}
             onChangeText={field.changeText}
+            onSubmitEditing={field.submitStartTime}
           />
           <IconButton
             outlined

@@ -53,7 +53,12 @@ export function DocumentViewer({ target }: { target: DocumentTarget }) {
       }
     >
       {source && (
-        <SourceCaption source={source} page={target.page} onPress={() => goToPage(target.page)} />
+        <SourceCaption
+          source={source}
+          page={target.page}
+          isOnPage={page === target.page}
+          onPress={() => goToPage(target.page)}
+        />
       )}
       <PdfView
         ref={viewRef}

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { limitsLabel, limitsText, stateName } from '@/constants/clock';
 import { formatClock } from '@/constants/format/times';
-import { HISTORY } from '@/constants/history';
+import { HISTORY, STOP_REASONS } from '@/constants/history';
 import { describeFluid, describeWeather, marksFor } from '@/constants/readback';
 import { useSettings } from '@/hooks/useSettings';
 import type { Session } from '@/src/domain/clock/session';
@@ -33,7 +33,8 @@ export function SessionRow({ session, onOpen, onDelete }: SessionRowProps) {
   const detailLines = [
     describeFluid(session.calculation.treatment),
     describeWeather(weather, tempUnit),
-    `${limitsLabel(limits)}: ${limitsText(limits)}`,
+    limits.kind === 'time' && `${limitsLabel(limits)}: ${limitsText(limits)}`,
+    session.stop && session.stop.reason !== 'stopped' && STOP_REASONS[session.stop.reason],
     ...marksFor(session.provenance),
   ];
   return (
@@ -47,7 +48,7 @@ export function SessionRow({ session, onOpen, onDelete }: SessionRowProps) {
               {`${label}: ${stateName(status)}`}
             </Text>
             <Text variant="caption" color="muted">
-              {detailLines.join('\n')}
+              {detailLines.filter(Boolean).join('\n')}
             </Text>
           </Column>
         </Touchable>

@@ -15,6 +15,7 @@ import { StartClockSheet } from '../clock/StartClockSheet';
 import { MarkList } from '../shell/MarkList';
 import { CalculatorSubscreen } from './CalculatorSubscreen';
 import { OutcomeCard } from './OutcomeCard';
+import { ReportedOatNotice } from './ReportedOatNotice';
 import { ResultNotes, WindNotice } from './ResultNotes';
 import { SnowOutlook } from './SnowOutlook';
 
@@ -43,6 +44,7 @@ export function ResultView({ calculation }: { calculation: Calculation }) {
     >
       <OutcomeCard outcome={outcome} />
       <MarkList marks={marksFor({ ...edition, seasonEnded: hasEnded }, outcome)} />
+      {weather.report && <ReportedOatNotice reportText={weather.report.text} oat={weather.oat} />}
       <WindNotice calculation={calculation} />
       <Deferred>
         <DetailList details={calculationDetails(calculation)} />

@@ -11,7 +11,9 @@ const inZone = (instant: number, zone: TimeZone, pattern: string) =>
   format(zone === 'utc' ? new TZDateMini(instant, UTC) : instant, pattern);
 
 /** As the time fields hold it: "14:02". */
-export const formatDigits = (instant: number, zone: TimeZone) => inZone(instant, zone, 'HH:mm');
+export const formatDigits = (instant: number, zone: TimeZone) =>
+  // TZDate calls Intl several times per instance, which is too slow for the clock's many labels.
+  zone === 'utc' ? new Date(instant).toISOString().slice(11, 16) : format(instant, 'HH:mm');
 
 export const formatClock = (instant: number, zone: TimeZone) =>
   `${formatDigits(instant, zone)}${zone === 'utc' ? 'Z' : ''}`;

@@ -5,6 +5,8 @@ import { useApp } from '../useApp';
 
 export const useRunningSession = () => useStore(useApp().clock, (state) => state.running);
 
+export const useAutoStoppedSession = () => useStore(useApp().clock, (state) => state.autoStopped);
+
 /** Re-renders when the light changes, not on each tick. */
 export const useLight = (session: Session) =>
   useStore(useApp().clock, (state) => statusAt(session, state.time).light);

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 import { tighten } from '@/src/domain/clock/limits';
 import { latestCalculation, limitsOf, type Session } from '@/src/domain/clock/session';
-import { statusAt } from '@/src/domain/clock/status';
+import { getDeviceTimeAt, statusAt } from '@/src/domain/clock/status';
 import {
   applyTreatment,
   calculateWeatherChange,
@@ -56,7 +56,13 @@ export function useWeatherChange(session: Session) {
     treatment,
     submitCount,
     unconfirmedOat,
-    preview: calculation && { outcome: calculation.outcome, currentLimits, nextLimits, nextLight },
+    preview: calculation && {
+      outcome: calculation.outcome,
+      currentLimits,
+      nextLimits,
+      nextLight,
+      expiresAt: nextLimits.kind === 'time' ? getDeviceTimeAt(session, nextLimits.upper) : null,
+    },
     confirmChange,
   };
 }

@@ -1,6 +1,6 @@
+import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import type { Flight, Session } from '@/src/domain/clock/session';
-import { goBack } from '../navigation';
 import { useApp } from '../useApp';
 
 type SessionQuery =
@@ -34,7 +34,7 @@ export function usePastSession(id: string) {
 
   async function deleteSession() {
     const isDeleted = await history.getState().remove(id);
-    if (isDeleted) goBack('/history');
+    if (isDeleted) router.dismissTo('/history');
   }
 
   return { query, saveFlight, deleteSession: () => void deleteSession() };

@@ -14,13 +14,16 @@ export function fromCelsius(celsius: number): Tenths {
 
 export const toCelsius = (temperature: Tenths) => temperature / 10;
 
-/** To 0.1 °F, which is fine enough to convert back to the same tenth of a degree Celsius. */
-export const toFahrenheit = (temperature: Tenths) =>
-  Math.round((temperature * 9) / 5 + 320) / 10 + 0;
-
 const FROM_UNIT = { C: fromCelsius, F: (degrees: number) => fromCelsius(((degrees - 32) * 5) / 9) };
 
-export const toUnit = (temperature: Tenths, unit: TempUnit) =>
+/** Whole degrees if they convert back to `temperature`, so 38 °F is not read back as 37.9. */
+function toFahrenheit(temperature: Tenths): number {
+  const degrees = Math.round((temperature * 9) / 5 + 320) / 10;
+  const wholeDegrees = Math.round(degrees);
+  return FROM_UNIT.F(wholeDegrees) === temperature ? wholeDegrees : degrees;
+}
+
+const toUnit = (temperature: Tenths, unit: TempUnit) =>
   unit === 'C' ? toCelsius(temperature) : toFahrenheit(temperature);
 
 export const OAT_RANGE = { min: fromCelsius(-60), max: fromCelsius(15) };

@@ -25,6 +25,8 @@ export type StartFailure = StartProblem | 'not-saved';
 
 interface ClockState {
   running: Session | null;
+  /** The latest session, if it auto-stopped during this launch. */
+  autoStopped: Session | null;
   deviceTime: number;
   /** The running session's time, which never goes back; without one, the device's. */
   time: number;
@@ -61,7 +63,16 @@ export function createClockStore(
         for (const session of sessions) await saveSession(sql, session);
       });
       const running = sessions.find(({ stop }) => stop === null) ?? null;
-      if (saved) set({ running, deviceTime: clock.now(), time: running?.seenAt ?? clock.now() });
+      const newest = sessions.at(-1);
+      const autoStopped = newest?.stop?.reason === 'auto-stopped' ? newest : null;
+      if (saved) {
+        set({
+          running,
+          autoStopped,
+          deviceTime: clock.now(),
+          time: running?.seenAt ?? clock.now(),
+        });
+      }
       return saved;
     }
 
@@ -80,6 +91,7 @@ export function createClockStore(
 
     return {
       running: stored,
+      autoStopped: null,
       deviceTime: clock.now(),
       time: stored?.seenAt ?? clock.now(),
 

@@ -13,7 +13,6 @@ interface ConfirmSheetProps {
   onClose: () => void;
 }
 
-/** Cancel is the bottom button, so a double tap on a pinned button cannot confirm. */
 export function ConfirmSheet({
   title,
   body,

@@ -47,7 +47,8 @@ export function ScrollArea({ submitCount = 0, contentStyle, children }: ScrollAr
       isScrollPending.current = false;
       if (!contentRef.current) return;
       view.measureLayout(contentRef.current, (_left, top, _width, height) => {
-        const minOffset = top + height + SPACING.md - viewport.current.height;
+        // The top of a target that is taller than the viewport stays visible.
+        const minOffset = Math.min(top, top + height + SPACING.md - viewport.current.height);
         const maxOffset = top - TOP_MARGIN;
         const y = Math.max(0, minOffset, Math.min(viewport.current.offset, maxOffset));
         scrollRef.current?.scrollTo({ y });
@@ -68,11 +69,14 @@ export function ScrollArea({ submitCount = 0, contentStyle, children }: ScrollAr
       // Lets a keyboard scroll content that has no focusable element.
       {...Platform.select({ web: { tabIndex: 0 as const } })}
       keyboardShouldPersistTaps="handled"
+      persistentScrollbar
       scrollEventThrottle={100}
       onScroll={({ nativeEvent }) => {
         viewport.current.offset = nativeEvent.contentOffset.y;
       }}
       onLayout={({ nativeEvent }) => {
+        // On the web, a screen in the background has no size.
+        if (nativeEvent.layout.height === 0) return;
         viewport.current.height = nativeEvent.layout.height;
         // iOS does not scroll to the focused field when the keyboard shrinks this view.
         if (focusedView.current) scrollToView(focusedView.current);
@@ -89,15 +93,18 @@ export function ScrollArea({ submitCount = 0, contentStyle, children }: ScrollAr
 /** Returns a setter for the view to keep visible above the keyboard, if inside a `ScrollArea`. */
 export const useSetFocusedView = () => useContext(ScrollAreaContext)?.setFocusedView;
 
-/** Scrolls into view on mount and, with `isError`, on each later submit. */
-export function ScrollTarget({ isError, children }: PropsWithChildren<{ isError?: boolean }>) {
+export const useSubmitCount = () => useContext(ScrollAreaContext)?.submitCount;
+
+/** Scrolls into view on mount, and whenever `trigger` changes. */
+export function ScrollTarget({
+  trigger,
+  children,
+}: PropsWithChildren<{ trigger?: string | number }>) {
   const viewRef = useRef<View>(null);
-  const scrollArea = useContext(ScrollAreaContext);
-  const scrollToView = scrollArea?.scrollToView;
-  const submitCount = isError ? scrollArea?.submitCount : 0;
+  const scrollToView = useContext(ScrollAreaContext)?.scrollToView;
   useEffect(() => {
     if (viewRef.current) scrollToView?.(viewRef.current);
-  }, [scrollToView, submitCount]);
+  }, [scrollToView, trigger]);
   return (
     <View ref={viewRef} collapsable={false} style={styles.target}>
       {children}

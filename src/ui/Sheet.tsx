@@ -1,6 +1,7 @@
 import { useContext, type PropsWithChildren, type ReactNode } from 'react';
 import { Keyboard, KeyboardAvoidingView, Modal, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { Column } from './layout';
 import { ScreenFocusContext } from './screenFocus';
 import { ScrollArea } from './ScrollArea';
@@ -72,6 +73,7 @@ export function SheetModal({ title, onClose, hasInput, children }: SheetModalPro
         >
           {children}
         </View>
+        <DoubleTapGuard />
       </KeyboardAvoidingView>
     </Modal>
   );

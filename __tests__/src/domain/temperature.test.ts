@@ -30,6 +30,10 @@ test('Fahrenheit is converted before it is rounded', () => {
   expect(parseOat('26.5', 'F').value).toBe(-31);
 });
 
+test.each(['38', '26', '0', '−5'])('%s °F is read back as typed', (text) => {
+  expect(convertTyped(convertTyped(text, 'F', 'C'), 'C', 'F')).toBe(text);
+});
+
 test('switching the unit preserves every valid OAT', () => {
   for (let tenths = -600; tenths <= 150; tenths++) {
     expect(parseOat(convertTyped(String(tenths / 10), 'C', 'F'), 'F').value).toBe(tenths);

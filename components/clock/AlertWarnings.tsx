@@ -6,11 +6,10 @@ import { alertingBounds } from '@/src/domain/clock/alertPlan';
 import { Hint } from '@/src/ui/Hint';
 import { Notice } from '@/src/ui/Notice';
 
-/** States every reason why an alert for `limits` may not be delivered. */
-export function AlertStatus({ limits }: { limits: Time }) {
+/** Warns if the expiry of `limits` will not alert. */
+export function AlertWarnings({ limits }: { limits: Time }) {
   const { alertMode } = useSettings();
-  const { areAlertsOff, needsAppOpen, bannerMessage, dismissBanner, requestPermission } =
-    useAlertDelivery();
+  const { areAlertsOff, bannerMessage, dismissBanner, requestPermission } = useAlertDelivery();
 
   if (areAlertsOff) {
     const action = requestPermission && {
@@ -26,10 +25,5 @@ export function AlertStatus({ limits }: { limits: Time }) {
     );
   }
   const alertsAtExpiry = alertingBounds(limits, alertMode).includes('upper');
-  return (
-    <>
-      {!alertsAtExpiry && <Hint emphasized icon="bellOff" message={ALERTS.noExpiryAlert} />}
-      {needsAppOpen && <Hint message={ALERTS.pageMustStayOpen} />}
-    </>
-  );
+  return alertsAtExpiry ? null : <Hint emphasized icon="bellOff" message={ALERTS.noExpiryAlert} />;
 }
