@@ -29,5 +29,6 @@ export default function RootLayout() {
 }
 
 export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
+  useEffect(() => hideSplashScreen(), []);
   return <FailureScreen {...CRASH} onAction={() => void retry()} />;
 }

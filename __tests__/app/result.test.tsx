@@ -6,6 +6,7 @@ import {
   changeSetting,
   enterLightPellets,
   getButton,
+  openTab,
   pressButton,
   selectFluid,
   selectProvisionalCanada,
@@ -34,6 +35,13 @@ test('"All notes" lists the notes that apply', async () => {
   await pressButton('All notes');
   expect(screen.getByText('Generic tables')).toBeVisible();
   expect(screen.queryByText('Allowance times')).toBeNull();
+});
+
+test('the Calculator tab returns from Result to the form', async () => {
+  await renderApp();
+  await calculateSnow();
+  await openTab('Calculator');
+  expect(screen).toHavePathname('/');
 });
 
 describe('a setting changed while Result is open', () => {

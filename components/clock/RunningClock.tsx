@@ -1,4 +1,5 @@
 import { useIsFocused } from 'expo-router';
+import type { PropsWithChildren } from 'react';
 import { ALERTS } from '@/constants/alerts';
 import { CLOCK } from '@/constants/clock';
 import { formatClock } from '@/constants/format/times';
@@ -15,7 +16,7 @@ import {
   weatherChanges,
   type Session,
 } from '@/src/domain/clock/session';
-import { getDeviceTimeAt } from '@/src/domain/clock/status';
+import { getDeviceTimeAt, type Light } from '@/src/domain/clock/status';
 import { Deferred } from '@/src/ui/Deferred';
 import { DetailList } from '@/src/ui/DetailList';
 import { Hint } from '@/src/ui/Hint';
@@ -31,16 +32,15 @@ import { StatusCard } from './StatusCard';
 
 export function RunningClock({ session }: { session: Session }) {
   useKeepAwake();
-  const isFocused = useIsFocused();
   const { needsAppOpen } = useAlertDelivery();
   const light = useLight(session);
   const limits = limitsOf(session);
   return (
     <>
-      <ScrollTarget trigger={`${light} ${isFocused}`}>
+      <StatusScrollTarget light={light}>
         {limits.kind === 'time' && <AlertWarnings limits={limits} />}
         <StatusCard session={session} light={light} />
-      </ScrollTarget>
+      </StatusScrollTarget>
       {session.setBackBy > 0 && <Notice announce message={CLOCK.setBack(session.setBackBy)} />}
       <Column gap="xs">
         <LiveTimers session={session} />
@@ -54,6 +54,12 @@ export function RunningClock({ session }: { session: Session }) {
       {weatherChanges(session).length > 0 && <Hint message={CLOCK.shortestTimeApplies} />}
     </>
   );
+}
+
+/** Scrolls the status back into view when the light changes or the screen regains focus. */
+function StatusScrollTarget({ light, children }: PropsWithChildren<{ light: Light }>) {
+  const isFocused = useIsFocused();
+  return <ScrollTarget trigger={`${light} ${isFocused}`}>{children}</ScrollTarget>;
 }
 
 function ClockDetails({ session }: { session: Session }) {

@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import { useCallback } from 'react';
 import { APP } from '@/constants/app';
 import { CALCULATOR } from '@/constants/calculator';
 import { CLOCK } from '@/constants/clock';
@@ -17,14 +18,20 @@ export const TABS = [
 export function AppTabBar({ state, navigation }: BottomTabBarProps) {
   const activeRoute = state.routes[state.index];
 
-  function selectTab(routeName: string) {
-    if (routeName === activeRoute?.name) {
-      // A nested stack listens for tabPress and pops to its first screen.
-      navigation.emit({ type: 'tabPress', target: activeRoute.key, canPreventDefault: true });
-    } else {
-      navigation.navigate(routeName);
-    }
-  }
+  // A stable callback lets the unchanged tabs skip rendering on each navigation.
+  const selectTab = useCallback(
+    (routeName: string) => {
+      const { routes, index } = navigation.getState();
+      const currentRoute = routes[index];
+      if (routeName === currentRoute?.name) {
+        // A nested stack listens for tabPress and pops to its first screen.
+        navigation.emit({ type: 'tabPress', target: currentRoute.key, canPreventDefault: true });
+      } else {
+        navigation.navigate(routeName);
+      }
+    },
+    [navigation],
+  );
 
   return (
     <>
@@ -36,7 +43,8 @@ export function AppTabBar({ state, navigation }: BottomTabBarProps) {
             label={label}
             icon={icon}
             selected={routeName === activeRoute?.name}
-            onPress={() => selectTab(routeName)}
+            name={routeName}
+            onSelect={selectTab}
           />
         ))}
       </TabBar>

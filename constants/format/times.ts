@@ -1,8 +1,7 @@
 import { TZDateMini } from '@date-fns/tz/date/mini';
 import { format } from 'date-fns/format';
-import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
-import { HOUR, MINUTE, SECOND, type TimeZone } from '@/src/domain/time';
-import { formatMinutes, withUnit } from './quantities';
+import { DAY, HOUR, MINUTE, SECOND, type TimeZone } from '@/src/domain/time';
+import { counted, formatMinutes, withUnit } from './quantities';
 
 // An offset, not 'UTC': @date-fns/tz reads offsets itself where Intl cannot, as on Hermes.
 const UTC = '+00:00';
@@ -36,7 +35,7 @@ export function formatDuration(duration: number): string {
 /** "8 min", "2 h 5 min" or "3 days", rounded down. */
 export function formatSpan(span: number): string {
   const hours = Math.floor(span / HOUR);
-  if (hours >= 48) return formatDistanceStrict(span, 0, { unit: 'day', roundingMethod: 'floor' });
+  if (hours >= 48) return counted(Math.floor(span / DAY), 'day');
   const minutes = formatMinutes(Math.floor((span % HOUR) / MINUTE));
   return hours > 0 ? `${withUnit(hours, 'h')} ${minutes}` : minutes;
 }

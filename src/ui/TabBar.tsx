@@ -27,11 +27,13 @@ export function TabBar({ label, children }: PropsWithChildren<{ label: string }>
 interface TabProps {
   label: string;
   icon: IconName;
+  name: string;
   selected: boolean;
-  onPress: () => void;
+  onSelect: (name: string) => void;
 }
 
-export function Tab({ label, icon, selected, onPress }: TabProps) {
+export function Tab({ label, icon, name, selected, onSelect }: TabProps) {
+  const selectTab = () => onSelect(name);
   const styles = useStyles();
   const color = selected ? 'accent' : 'muted';
   return (
@@ -39,8 +41,8 @@ export function Tab({ label, icon, selected, onPress }: TabProps) {
       // iOS has no accessibility trait for "tab".
       role={Platform.OS === 'ios' ? 'button' : 'tab'}
       aria-selected={selected}
-      onPress={onPress}
-      {...getSpaceKeyProps(onPress)}
+      onPress={selectTab}
+      {...getSpaceKeyProps(selectTab)}
       style={styles.tab}
     >
       <Icon name={icon} color={color} />

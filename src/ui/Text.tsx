@@ -1,5 +1,5 @@
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { useTheme } from './theme';
+import { createThemedStyles, useTheme } from './theme';
 import { FONT_FAMILIES, TEXT_VARIANTS, type ColorName, type TextVariant } from './tokens';
 
 interface TextProps extends NativeTextProps {
@@ -33,7 +33,8 @@ export function Text({
   style,
   ...props
 }: TextProps) {
-  const { colors, manualTextScale } = useTheme();
+  const { manualTextScale } = useTheme();
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       maxFontSizeMultiplier={TEXT_VARIANTS[variant].maxScale}
@@ -41,7 +42,8 @@ export function Text({
       {...props}
       style={[
         styles.base,
-        { ...getFontStyle(variant, manualTextScale), color: colors[color] },
+        manualTextScale === 1 ? fontStyles[variant] : getFontStyle(variant, manualTextScale),
+        colorStyles[color],
         align && styles[align],
         tabular && styles.tabular,
         fill && styles.fill,
@@ -50,6 +52,17 @@ export function Text({
     />
   );
 }
+
+// Style sheets render faster than inline styles, and text is most of every screen.
+const fontStyles = StyleSheet.create(
+  Object.fromEntries(
+    (Object.keys(TEXT_VARIANTS) as TextVariant[]).map((name) => [name, getFontStyle(name, 1)]),
+  ),
+);
+
+const useColorStyles = createThemedStyles((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
 
 const styles = StyleSheet.create({
   base: { flexShrink: 1 },
