@@ -27,6 +27,15 @@ export function createNameMatcher<T extends string>(names: readonly T[]) {
   return (text: string) => byExactName.get(text) ?? bySimpleName.get(simplify(text));
 }
 
+/** The number of lines that a row occupies: a quoted cell can contain line breaks. */
+function countLines(cells: string[]): number {
+  let lineCount = 1;
+  for (const cell of cells) {
+    if (cell.includes('\n')) lineCount += cell.split('\n').length - 1;
+  }
+  return lineCount;
+}
+
 /** Reads a CSV file as spreadsheets save it. Empty rows and any title above the header are left out. */
 export function readSheet(file: string, knownColumns: readonly string[]): Sheet {
   const findColumn = createNameMatcher(knownColumns);
@@ -48,7 +57,7 @@ export function readSheet(file: string, knownColumns: readonly string[]): Sheet 
   let nextLine = headerAt + 1;
   const numbered = data.map((cells) => {
     const line = nextLine;
-    nextLine += cells.join('').split('\n').length;
+    nextLine += countLines(cells);
     return { line, cells };
   });
   if (errors[0]) {

@@ -5,7 +5,7 @@ import { surplusCells, type Sheet, type SheetRow } from '../common/sheet';
 import { answerCase, invalid } from './answerCase';
 import { createCaseReader, type CaseCells } from './readCase';
 
-const ROWS_PER_CHUNK = 2000;
+const ROWS_PER_CHUNK = 250;
 
 /** Takes `11-18` for `11 to 18`, `45 to 45` for `45`, and any letter case. */
 function normalizeExpected(expected: string): string {
@@ -24,11 +24,15 @@ export function* answerSheet(
   const readCase = createCaseReader(reference);
   const positions = new Map(sheet.columns.map((column, at) => [column, at]));
 
-  function answerRow(row: SheetRow): string[] {
-    const cells: CaseCells = (column) => {
-      const at = positions.get(column);
-      return at === undefined ? '' : (row.cells[at]?.trim() ?? '');
+  function createCellGetter(row: SheetRow): CaseCells {
+    return (column) => {
+      const index = positions.get(column);
+      return index === undefined ? '' : (row.cells[index]?.trim() ?? '');
     };
+  }
+
+  function answerRow(row: SheetRow): string[] {
+    const cells = createCellGetter(row);
     const surplus = surplusCells(sheet, row);
     const { answer, table, reason } =
       surplus.length > 0

@@ -97,6 +97,13 @@ function readNumber<T>(
   return value;
 }
 
+function readMetar({ cells, faults }: CaseRow) {
+  if (cells('metar') === '') return null;
+  const { report, problem } = readReport(cells('metar'));
+  if (problem) faults.push(`metar: ${REPORT_PROBLEMS[problem]}`);
+  return report;
+}
+
 /** Makes a reader of rows. A case's `faults` names each of its values that cannot be used. */
 export function createCaseReader(reference: Reference) {
   const { sets, operator } = reference;
@@ -118,15 +125,12 @@ export function createCaseReader(reference: Reference) {
     if (variant && fluid && !variantsOf(fluid).includes(variant))
       addFault(row, 'variant', `does not apply to ${fluid.name}`);
 
-    const { report, problem } = readReport(cells('metar'));
-    if (problem && cells('metar') !== '') faults.push(`metar: ${REPORT_PROBLEMS[problem]}`);
-
     return {
       set,
       fluid,
       dilution,
       variant,
-      report,
+      report: readMetar(row),
       tableType:
         readChoice(row, 'table_type', TABLE_TYPE) ?? operator.presets.tableType ?? 'standard',
       oat: readNumber(row, 'oat', unit, parseOat),
