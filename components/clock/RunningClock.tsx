@@ -11,7 +11,7 @@ import { useDeviceMinute } from '@/hooks/clock/useNow';
 import { useClockActions, useLight } from '@/hooks/clock/useRunningSession';
 import { useSettings } from '@/hooks/useSettings';
 import {
-  latestCalculation,
+  getLatestCalculation,
   limitsOf,
   weatherChanges,
   type Session,
@@ -47,7 +47,7 @@ export function RunningClock({ session }: { session: Session }) {
         {limits.kind === 'time' && <LimitLabels session={session} limits={limits} />}
       </Column>
       {limits.kind === 'time' && needsAppOpen && <Hint message={ALERTS.pageMustStayOpen} />}
-      <MarkList marks={marksFor(session.provenance, latestCalculation(session).outcome)} />
+      <MarkList marks={marksFor(session.provenance, getLatestCalculation(session).outcome)} />
       <Deferred>
         <ClockDetails session={session} />
       </Deferred>
@@ -66,7 +66,7 @@ function ClockDetails({ session }: { session: Session }) {
   const { timeZone, tempUnit } = useSettings();
   const { saveFlight } = useClockActions();
   const now = useDeviceMinute();
-  const { treatment, weather } = latestCalculation(session);
+  const { treatment, weather } = getLatestCalculation(session);
   const startDetail = {
     label: CLOCK.start,
     value: formatClock(getDeviceTimeAt(session, 0), timeZone),

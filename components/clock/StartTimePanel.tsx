@@ -1,11 +1,9 @@
-import { APP } from '@/constants/app';
 import { START, TIME_FIELD } from '@/constants/clock';
 import { tableTypeDetail, treatmentDetails } from '@/constants/readback';
 import { useStartTimeField, type SubmitStartTime } from '@/hooks/clock/useStartTimeField';
 import { useSettings } from '@/hooks/useSettings';
 import type { Treatment } from '@/src/domain/calculation';
 import type { Session } from '@/src/domain/clock/session';
-import { Button, ButtonRow } from '@/src/ui/Button';
 import { DetailList } from '@/src/ui/DetailList';
 import { FieldError } from '@/src/ui/FieldError';
 import { IconButton } from '@/src/ui/IconButton';
@@ -13,6 +11,7 @@ import { Column, Row } from '@/src/ui/layout';
 import { Notice } from '@/src/ui/Notice';
 import { SectionHeader } from '@/src/ui/SectionHeader';
 import { SheetPanel } from '@/src/ui/Sheet';
+import { SubmitButtonRow } from '@/src/ui/SubmitButtonRow';
 import { Text } from '@/src/ui/Text';
 import { TextField } from '@/src/ui/TextField';
 
@@ -40,10 +39,11 @@ export function StartTimePanel({
     <SheetPanel
       title={START.question}
       footer={
-        <ButtonRow>
-          <Button label={APP.cancel} onPress={onCancel} />
-          <Button label={submitLabel} variant="primary" onPress={field.submitStartTime} />
-        </ButtonRow>
+        <SubmitButtonRow
+          submitLabel={submitLabel}
+          onSubmit={field.submitStartTime}
+          onCancel={onCancel}
+        />
       }
     >
       <Text variant="caption" color="muted">

@@ -2,9 +2,8 @@ import { CALCULATOR } from '@/constants/calculator';
 import { TABLE_TYPE_OPTIONS } from '@/constants/options';
 import { fluidTypeName, LABELS } from '@/constants/terms';
 import type { FormController } from '@/hooks/form/formController';
-import { findFluid } from '@/src/domain/dataSet';
 import { DILUTIONS, FLUID_TYPES } from '@/src/domain/fluids';
-import { chooseFluid } from '@/src/domain/form/fluidEdits';
+import { chooseFluid, getFluidOptions } from '@/src/domain/form/fluidEdits';
 import type { FluidChoice } from '@/src/domain/form/form';
 import { FieldError } from '@/src/ui/FieldError';
 import { Column } from '@/src/ui/layout';
@@ -22,9 +21,10 @@ interface FluidSectionProps {
 export function FluidSection({ controller, onCompare }: FluidSectionProps) {
   const { form, dataSet, editForm, errors } = controller;
   const { fluidType, fluidId, dilution } = form.choice;
-  const fluid = findFluid(dataSet, fluidId);
-  const products = dataSet.fluids.filter(({ type }) => type === fluidType);
-  const offeredDilutions = (fluid ? [fluid] : products).flatMap(({ dilutions }) => dilutions);
+  const { products, isProductImplied, fluid, offeredDilutions } = getFluidOptions(
+    dataSet,
+    form.choice,
+  );
   const offeredTypes = FLUID_TYPES.filter((type) =>
     dataSet.fluids.some((item) => item.type === type),
   );
@@ -50,7 +50,7 @@ export function FluidSection({ controller, onCompare }: FluidSectionProps) {
         onChange={(value) => changeChoice({ fluidType: value })}
       />
       {fluidType === null && errors.fluid && <FieldError message={CALCULATOR.chooseType} />}
-      {fluidType !== null && (fluidType !== 'I' || products.length > 1) && (
+      {fluidType !== null && !isProductImplied && (
         <>
           <Select
             label={LABELS.product}

@@ -3,7 +3,7 @@ import { MIX_INTENSITY_OPTIONS, SNOW_INTENSITY_OPTIONS } from '@/constants/optio
 import type { FormController } from '@/hooks/form/formController';
 import { heaviest } from '@/src/domain/conditions';
 import { editSky } from '@/src/domain/form/weatherEdits';
-import { snowFalls } from '@/src/domain/sky';
+import { getMinimumIntensity, snowFalls } from '@/src/domain/sky';
 import { FieldError } from '@/src/ui/FieldError';
 import { Hint } from '@/src/ui/Hint';
 import { ScrollTarget } from '@/src/ui/ScrollArea';
@@ -16,7 +16,7 @@ export function IntensityField({ controller }: { controller: FormController }) {
   const isSnowOnly = sky.precipitation === 'snow' || sky.precipitation === 'snow_freezing_fog';
   const label = isSnowOnly ? CALCULATOR.snowIntensity : CALCULATOR.heaviestIntensity;
 
-  const reportedMinimum = snowFalls(sky) ? sky.reportedSnow : null;
+  const reportedMinimum = getMinimumIntensity(sky);
   const options = (isSnowOnly ? SNOW_INTENSITY_OPTIONS : MIX_INTENSITY_OPTIONS).map((option) => ({
     ...option,
     disabled: heaviest([option.value, reportedMinimum]) !== option.value,

@@ -1,11 +1,10 @@
-import { APP } from '@/constants/app';
 import { REPORT } from '@/constants/report';
 import type { ReportImport } from '@/hooks/form/useReportImport';
-import { Button, ButtonRow } from '@/src/ui/Button';
 import { FieldError } from '@/src/ui/FieldError';
 import { Notice } from '@/src/ui/Notice';
 import { SectionHeader } from '@/src/ui/SectionHeader';
 import { Sheet } from '@/src/ui/Sheet';
+import { SubmitButtonRow } from '@/src/ui/SubmitButtonRow';
 import { TextField } from '@/src/ui/TextField';
 
 export function ReportSheet({ reportImport }: { reportImport: ReportImport }) {
@@ -16,14 +15,11 @@ export function ReportSheet({ reportImport }: { reportImport: ReportImport }) {
       title={REPORT.sheetTitle}
       onClose={closeEditor}
       footer={
-        <ButtonRow>
-          <Button label={APP.cancel} onPress={closeEditor} />
-          <Button
-            label={editor.ageWarning ? REPORT.useOld : REPORT.use}
-            variant="primary"
-            onPress={submitText}
-          />
-        </ButtonRow>
+        <SubmitButtonRow
+          submitLabel={editor.ageWarning ? REPORT.useOld : REPORT.use}
+          onSubmit={submitText}
+          onCancel={closeEditor}
+        />
       }
     >
       {editor.ageWarning && <Notice announce message={editor.ageWarning} />}

@@ -1,14 +1,13 @@
-import { APP } from '@/constants/app';
 import { TIME_FIELD } from '@/constants/clock';
 import { FLIGHT } from '@/constants/history';
 import { useFlightForm, type SaveFlight } from '@/hooks/history/useFlightForm';
 import { useSettings } from '@/hooks/useSettings';
 import type { Session } from '@/src/domain/clock/session';
-import { Button, ButtonRow } from '@/src/ui/Button';
 import { FieldError } from '@/src/ui/FieldError';
 import { Column } from '@/src/ui/layout';
 import { SectionHeader } from '@/src/ui/SectionHeader';
 import { Sheet } from '@/src/ui/Sheet';
+import { SubmitButtonRow } from '@/src/ui/SubmitButtonRow';
 import { Text } from '@/src/ui/Text';
 import { TextField } from '@/src/ui/TextField';
 
@@ -30,10 +29,11 @@ export function FlightSheet({ session, saveFlight, onClose }: FlightSheetProps) 
       title={FLIGHT.title}
       onClose={onClose}
       footer={
-        <ButtonRow>
-          <Button label={APP.cancel} onPress={onClose} />
-          <Button label={FLIGHT.save} variant="primary" onPress={form.submitFlight} />
-        </ButtonRow>
+        <SubmitButtonRow
+          submitLabel={FLIGHT.save}
+          onSubmit={form.submitFlight}
+          onCancel={onClose}
+        />
       }
     >
       <Text variant="caption" color="muted">

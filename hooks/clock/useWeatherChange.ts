@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 import { tighten } from '@/src/domain/clock/limits';
-import { latestCalculation, limitsOf, type Session } from '@/src/domain/clock/session';
+import { getLatestCalculation, limitsOf, type Session } from '@/src/domain/clock/session';
 import { getDeviceTimeAt, statusAt } from '@/src/domain/clock/status';
 import {
   applyTreatment,
@@ -22,7 +22,7 @@ export function useWeatherChange(session: Session) {
   const { clock, reference } = useApp();
   const { source } = useLocalSearchParams<{ source?: string }>();
   const { form: calculatorForm, editForm: editCalculatorForm } = useCalculatorForm();
-  const { treatment } = latestCalculation(session);
+  const { treatment } = getLatestCalculation(session);
   const dataSet = getSessionDataSet(reference, session);
 
   const [form, editForm] = useState(() => {

@@ -2,10 +2,11 @@ import { router } from 'expo-router';
 import { Keyboard } from 'react-native';
 import { readWeather, type Problems } from '@/src/domain/form/calculate';
 import { useFieldErrors, type FormController } from './formController';
-import { useCalculatorForm } from './useCalculatorForm';
+import { useCalculatorForm, useCalculatorResult } from './useCalculatorForm';
 
 export function useCalculatorScreen() {
-  const { form, dataSet, editForm, result, hasWeatherExpired } = useCalculatorForm();
+  const { form, dataSet, editForm, hasWeatherExpired } = useCalculatorForm();
+  const result = useCalculatorResult();
   const { errors, submitCount, validateFields } = useFieldErrors(result.problems);
   const controller: FormController = { form, dataSet, editForm, errors };
 

@@ -78,6 +78,9 @@ type Falling = Pick<Sky, 'precipitation' | 'mix'>;
 export const snowFalls = ({ precipitation, mix }: Falling) =>
   (precipitation === 'pellets' ? mix : precipitation)?.includes('snow') ?? false;
 
+/** The lightest intensity that the attached report allows, or null if it sets no minimum. */
+export const getMinimumIntensity = (sky: Sky) => (snowFalls(sky) ? sky.reportedSnow : null);
+
 /** Which of the sky's inputs the answer needs, given the authority's visibility table. */
 export function getRequiredSkyInputs(sky: Sky, table: VisibilityTable | null) {
   const pellets = sky.precipitation === 'pellets';
@@ -112,7 +115,7 @@ export function resolveSky(
   const intensity = heaviest([
     asked.intensity ? sky.intensity : null,
     visibilityCheck?.intensity ?? null,
-    snowFalls(sky) ? sky.reportedSnow : null,
+    getMinimumIntensity(sky),
   ]);
   const falling = { precipitation, mix: asked.mix ? sky.mix : null, intensity };
   return { kind: 'resolved', ...falling, condition: conditionOf(falling), visibilityCheck };

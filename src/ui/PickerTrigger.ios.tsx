@@ -1,10 +1,10 @@
 import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import { Button, ButtonRow } from './Button';
 import { useControlLabels } from './controlLabels';
 import type { PickerTriggerProps } from './pickerTriggerProps';
 import { Sheet } from './Sheet';
+import { SubmitButtonRow } from './SubmitButtonRow';
 import { useTheme } from './theme';
 import { FONT_FAMILIES } from './tokens';
 import { Touchable } from './Touchable';
@@ -52,10 +52,11 @@ export function PickerTrigger<T extends string>({
           title={label}
           onClose={closeSheet}
           footer={
-            <ButtonRow>
-              <Button label={controlLabels.cancel} onPress={closeSheet} />
-              <Button label={controlLabels.done} variant="primary" onPress={commitDraft} />
-            </ButtonRow>
+            <SubmitButtonRow
+              submitLabel={controlLabels.done}
+              onSubmit={commitDraft}
+              onCancel={closeSheet}
+            />
           }
         >
           <Picker<T | ''>

@@ -1,10 +1,10 @@
 import { ResultGate } from '@/components/result/ResultGate';
 import { ResultView } from '@/components/result/ResultView';
 import { RESULT } from '@/constants/result';
-import { useCalculatorForm } from '@/hooks/form/useCalculatorForm';
+import { useCalculatorResult } from '@/hooks/form/useCalculatorForm';
 
 export default function ResultScreen() {
-  const calculation = useCalculatorForm().result.value;
+  const calculation = useCalculatorResult().value;
   return (
     <ResultGate
       title={RESULT.title}

@@ -83,13 +83,16 @@ function observeTime(session: Session, deviceTime: number): Session {
 export const weatherChanges = ({ changes }: Session) =>
   changes.filter((change) => change.kind === 'weather');
 
+const findLastWeatherChange = (session: Session, instant: number) =>
+  weatherChanges(session).findLast(({ at }) => at <= instant);
+
 /** The limits in force at an instant; by default, the latest. */
 export const limitsOf = (session: Session, instant = Infinity): Limits =>
-  weatherChanges(session).findLast(({ at }) => at <= instant)?.limits ??
-  limitsFrom(session.calculation.outcome);
+  findLastWeatherChange(session, instant)?.limits ?? limitsFrom(session.calculation.outcome);
 
-export const latestCalculation = (session: Session) =>
-  (weatherChanges(session).at(-1) ?? session).calculation;
+/** The calculation in force at `instant`; by default, the latest. */
+export const getLatestCalculation = (session: Session, instant = Infinity) =>
+  (findLastWeatherChange(session, instant) ?? session).calculation;
 
 export const moveStart = (session: Session, to: number, at: number): Session =>
   to === session.appliedAt

@@ -46,8 +46,11 @@ export function statusAt(
 export const statusAtStop = (session: Session) =>
   session.stop && statusAt(session, session.stop.at);
 
+/** `takeOffAt` is known to the minute, so a weather change within that minute counts. */
+export const getTakeOffCutoff = ({ takeOffAt }: Session) =>
+  takeOffAt === null ? Infinity : takeOffAt + MINUTE - 1;
+
 export function statusAtTakeOff(session: Session): ClockStatus | null {
   if (session.takeOffAt === null) return null;
-  // Take-off is known to the minute, so a change of weather within that minute counts.
-  return statusAt(session, session.takeOffAt, limitsOf(session, session.takeOffAt + MINUTE - 1));
+  return statusAt(session, session.takeOffAt, limitsOf(session, getTakeOffCutoff(session)));
 }

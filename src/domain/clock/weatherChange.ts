@@ -7,7 +7,7 @@ import { EMPTY_FORM, type Form } from '../form/form';
 import { WEATHER_MAX_AGE } from '../form/weatherAge';
 import { EMPTY_SKY } from '../sky';
 import { typedTemperature } from '../temperature';
-import { latestCalculation, weatherChanges, type Session } from './session';
+import { getLatestCalculation, weatherChanges, type Session } from './session';
 
 /** The data set of the session's authority, or one with no fluids if that authority was removed. */
 export function getSessionDataSet(reference: Reference, session: Session): DataSet {
@@ -23,7 +23,7 @@ export function getSessionDataSet(reference: Reference, session: Session): DataS
 /** A form with the session's precipitation and, unless it has expired, its OAT. */
 export function createFormFromSession(session: Session, now: number): Form {
   const age = now - (weatherChanges(session).at(-1)?.at ?? session.createdAt);
-  const { oat, precipitation } = latestCalculation(session).weather;
+  const { oat, precipitation } = getLatestCalculation(session).weather;
   return {
     ...EMPTY_FORM,
     oat: { text: age > WEATHER_MAX_AGE ? '' : typedTemperature(oat, 'C'), unit: 'C' },

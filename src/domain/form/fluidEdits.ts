@@ -2,31 +2,35 @@ import { findFluid, type DataSet } from '../dataSet';
 import { isSurface, type Aircraft, type Variant } from '../fluids';
 import type { FluidChoice, Form } from './form';
 
-/** Clears a type, product or dilution that the set does not offer. It never picks another. */
-export function fitChoice(set: DataSet, choice: FluidChoice): FluidChoice {
-  const ofType = set.fluids.filter(({ type }) => type === choice.fluidType);
+/** The products and dilutions that `set` offers for `choice`, and its selected or implied fluid. */
+export function getFluidOptions(set: DataSet, { fluidType, fluidId }: FluidChoice) {
+  const products = set.fluids.filter(({ type }) => type === fluidType);
   // Type I has one entry for all brands, so there is no product to ask for.
-  const fluid =
-    choice.fluidType === 'I' && ofType.length === 1
-      ? ofType[0]
-      : ofType.find(({ id }) => id === choice.fluidId);
-  const offered = (fluid ? [fluid] : ofType).flatMap(({ dilutions }) => dilutions);
+  const isProductImplied = fluidType === 'I' && products.length === 1;
+  const fluid = isProductImplied ? products[0] : products.find(({ id }) => id === fluidId);
+  const offeredDilutions = (fluid ? [fluid] : products).flatMap(({ dilutions }) => dilutions);
+  return { products, isProductImplied, fluid, offeredDilutions };
+}
+
+/** Clears a type, product or dilution that the set does not offer. It never picks another. */
+function normalizeChoice(set: DataSet, choice: FluidChoice): FluidChoice {
+  const { products, fluid, offeredDilutions } = getFluidOptions(set, choice);
   return {
     ...choice,
-    fluidType: ofType.length > 0 ? choice.fluidType : null,
+    fluidType: products.length > 0 ? choice.fluidType : null,
     fluidId: fluid?.id ?? null,
-    dilution: offered.find((dilution) => dilution === choice.dilution) ?? null,
+    dilution: offeredDilutions.find((dilution) => dilution === choice.dilution) ?? null,
   };
 }
 
 /** A remembered fluid that has gone from the data leaves nothing of itself selected. */
 export function recallChoice(set: DataSet, remembered: FluidChoice): FluidChoice {
   const gone = remembered.fluidId !== null && !findFluid(set, remembered.fluidId);
-  return fitChoice(set, gone ? { ...remembered, fluidType: null } : remembered);
+  return normalizeChoice(set, gone ? { ...remembered, fluidType: null } : remembered);
 }
 
 export function chooseFluid(form: Form, set: DataSet, change: Partial<FluidChoice>): Form {
-  const choice = fitChoice(set, { ...form.choice, ...change });
+  const choice = normalizeChoice(set, { ...form.choice, ...change });
   const sameFluid =
     choice.fluidId === form.choice.fluidId && choice.dilution === form.choice.dilution;
   return { ...form, choice, loutText: sameFluid ? form.loutText : '' };
